@@ -1,0 +1,23 @@
+import type { LengthFormat } from '../length/units';
+
+export type PaperSize = 'letter' | 'a4';
+
+export interface Settings extends LengthFormat {
+  defaultCodeRuleId: string;
+  paperSize: PaperSize;
+}
+
+/** Absent text is the empty string. */
+export interface Branding {
+  companyName: string;
+  licenseLine: string;
+  contactLine: string;
+  /** Relative to the document directory, which moves between iOS installs. */
+  logoPath: string | null;
+}
+
+export interface Region {
+  /** ISO 3166-1 alpha-2. */
+  regionCode: string | null;
+  isMetric: boolean;
+}
