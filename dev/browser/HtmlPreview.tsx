@@ -1,0 +1,12 @@
+import type { HtmlPreviewProps } from '@/providers/services/types';
+
+export function HtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps) {
+  return (
+    <iframe
+      title={accessibilityLabel}
+      srcDoc={html}
+      sandbox=""
+      style={{ flex: 1, width: '100%', minHeight: 0, border: 0 }}
+    />
+  );
+}

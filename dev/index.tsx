@@ -1,0 +1,16 @@
+// Fast Refresh in a browser requires this to be the first import.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/providers/services/createDeviceServices';
+import { holdSplashScreen } from '@/providers/services/splashScreen';
+import { Root } from '@/Root';
+
+import { createBrowserServices } from './browser/createBrowserServices';
+
+const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceServices();
+
+holdSplashScreen();
+registerRootComponent(() => <Root services={services} />);
