@@ -1,6 +1,20 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.ts'],
+    moduleNameMapper,
+  };
+}
+
 module.exports = {
+  // With a cold cache, the first screen test of a run also compiles every route.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'unit',
@@ -8,5 +22,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       moduleNameMapper,
     },
+    createScreenProject('ios'),
+    createScreenProject('android'),
   ],
 };
