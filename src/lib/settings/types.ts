@@ -21,3 +21,9 @@ export interface Region {
   regionCode: string | null;
   isMetric: boolean;
 }
+
+/** Null marks a setting that the user has not chosen, which follows the region. */
+export type StoredSettings = { [Key in keyof Settings]: Settings[Key] | null };
+
+/** What the Branding form edits. */
+export type BrandingFields = Omit<Branding, 'logoPath'>;
