@@ -33,6 +33,8 @@ export interface CodeRule extends OpeningLimits {
   appliesTo: RailType | 'both';
   /** Null when the triangle check shares `citation` or does not exist. */
   triangleCitation: string | null;
+  /** Heights above the nosings, noted on stair results and never checked. */
+  handrail?: { minHeightMm: number; maxHeightMm: number; citation: string };
 }
 
 /** Custom entries followed by the built-in ones. */

@@ -14,4 +14,31 @@ export type LayoutField =
   | 'count'
   | 'codeRule';
 
-export type LayoutError = { field: LayoutField; code: 'notPositive' | 'tooLong' };
+export type RangeErrorCode =
+  'notPositive' | 'negative' | 'tooLong' | 'angleTooLow' | 'angleTooHigh';
+
+export type LayoutError = { field: LayoutField } & (
+  | {
+      code:
+        | RangeErrorCode
+        | 'runWithinPosts'
+        | 'narrowestAboveWidth'
+        | 'balustersDoNotFit'
+        | 'tooManyBalusters'
+        | 'treadCountOutOfRange'
+        | 'styleMissing'
+        | 'ruleMissing'
+        | 'ruleNotApplicable';
+    }
+  | { code: 'notAboveBalusterWidth'; balusterWidthMm: number }
+  | { code: 'countOutOfRange'; minCount: number }
+  /** limitMm is exclusive. */
+  | { code: 'bracketTooLong'; limitMm: number }
+);
+
+export type SplitField = 'overallLength' | 'postWidth' | 'maxOpening' | 'angle';
+
+export interface SplitError {
+  field: SplitField;
+  code: RangeErrorCode | 'overallTooLong' | 'postsDoNotFit' | 'tooManyBays';
+}

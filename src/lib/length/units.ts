@@ -14,3 +14,6 @@ export const MM_PER_FOOT = 304.8;
 export function getTapeStepMm(format: LengthFormat): number {
   return format.units === 'metric' ? 1 : MM_PER_INCH / format.precision;
 }
+
+/** The finest graduation that a tape can be read to. */
+export const FINEST_STEP_MM: Record<Units, number> = { imperial: MM_PER_INCH / 32, metric: 0.5 };

@@ -1,0 +1,54 @@
+import type { EvaluatedLayout } from '../catalog/types';
+import { getSectionMarks } from '../layout/getTapeMarks';
+import type { ValidSectionResult } from '../layout/results';
+import { formatLimit } from '../length/formatLength';
+import { getTapeStepMm, type LengthFormat } from '../length/units';
+import { describeFigures } from './describeFigures';
+import { describeStairNotices } from './describeStairNotices';
+import { describeTight, describeUnmarkable } from './describeTightness';
+import { describeExcess } from './formatOpening';
+import type { ResultDescription } from './types';
+
+export function describeResult(layout: EvaluatedLayout, format: LengthFormat): ResultDescription {
+  const { result } = layout;
+  return {
+    status: result.status,
+    ...describeVerdict(layout, format),
+    ...describeFigures(result, format),
+    tightNotice: result.isTight ? describeTight(result, format.units) : null,
+    unmarkableNotice: isUnmarkable(result, format) ? describeUnmarkable(result) : null,
+    notices: describeStairNotices(layout, format),
+  };
+}
+
+function describeVerdict(
+  { result, rule }: EvaluatedLayout,
+  format: LengthFormat,
+): Pick<ResultDescription, 'reason' | 'citation'> {
+  const { status, widestOpeningMm, maxOpeningMm } = result.layout;
+  const { citation } = rule;
+  if (status === 'fail')
+    return { reason: describeExcess('Gap', widestOpeningMm, maxOpeningMm, format), citation };
+
+  if (
+    result.kind === 'rail' &&
+    result.triangle.kind === 'checked' &&
+    result.triangle.status === 'fail'
+  ) {
+    const { sphereMm, limitMm } = result.triangle;
+    return {
+      reason: describeExcess('Stair triangle', sphereMm, limitMm, format),
+      citation: rule.triangleCitation ?? citation,
+    };
+  }
+
+  const subject = result.balusterCount === 0 ? 'The opening is' : 'Baluster gaps are';
+  return { reason: `${subject} under ${formatLimit(maxOpeningMm, format.units)}`, citation };
+}
+
+function isUnmarkable(result: ValidSectionResult, format: LengthFormat): boolean {
+  // Rounding at the finest step moves an opening by less than the tight margin.
+  if (!result.isTight || result.balusterCount === 0) return false;
+  const options = { stepMm: getTapeStepMm(format), markReference: result.inputs.markReference };
+  return getSectionMarks(result, options).marksMm.length === 0;
+}

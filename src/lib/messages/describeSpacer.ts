@@ -1,0 +1,66 @@
+import { measureRailOpenings, measureTreadOpenings } from '../layout/openings';
+import type { RailResult, TreadResult, ValidSectionResult } from '../layout/results';
+import { toAlongRail, toHorizontal } from '../layout/slope';
+import { formatExactLength } from '../length/formatLength';
+import { roundToStep } from '../length/roundToStep';
+import { isBelow } from '../length/tolerance';
+import { getTapeStepMm, type LengthFormat } from '../length/units';
+import { formatOpening, roundOpening } from './formatOpening';
+
+/** The horizontal openings left by stepping along with a block cut to a displayed gap. */
+interface SpacerTrial {
+  blockMm: number;
+  openingsMm: number[];
+}
+
+/** Warns when the rounding of a spacer block would bring a passing layout to the limit. */
+export function describeSpacer(result: ValidSectionResult, format: LengthFormat): string | null {
+  const { status, maxOpeningMm } = result.layout;
+  if (status === 'fail' || result.balusterCount === 0) return null;
+
+  const trials =
+    result.kind === 'treads'
+      ? [simulateTreadSpacer(result, format)]
+      : simulateRailSpacers(result, format);
+  for (const { blockMm, openingsMm } of trials) {
+    const widestMm = Math.max(...openingsMm);
+    if (isBelow(widestMm, maxOpeningMm)) continue;
+    const block = formatExactLength(blockMm, format.units);
+    const opening = formatOpening(widestMm, maxOpeningMm, format);
+    const location =
+      widestMm === openingsMm[openingsMm.length - 1] ? 'at the end' : 'between balusters';
+    return `Use the marks: a ${block} block leaves ${opening} ${location}`;
+  }
+  return null;
+}
+
+/** A rake displays two gaps, so a block may be cut to the level one or to the one along the rail. */
+function simulateRailSpacers({ inputs, layout }: RailResult, format: LengthFormat): SpacerTrial[] {
+  const { angleDeg, clearGapMm } = layout;
+  const widthMm = toAlongRail(layout.balusterWidthMm, angleDeg);
+  const simulate = (blockMm: number, gapMm: number) => {
+    const firstGapMm = inputs.fixedOnCenterMm === null ? gapMm : layout.endGapMm;
+    const centersMm = layout.centerMarksMm.map(
+      (_, index) => firstGapMm + widthMm / 2 + index * (gapMm + widthMm),
+    );
+    return { blockMm, openingsMm: measureRailOpenings(layout, centersMm) };
+  };
+
+  const levelBlockMm = roundOpening(
+    toHorizontal(clearGapMm, angleDeg),
+    layout.maxOpeningMm,
+    format,
+  );
+  const levelTrial = simulate(levelBlockMm, toAlongRail(levelBlockMm, angleDeg));
+  if (inputs.kind === 'flat') return [levelTrial];
+  const slopedBlockMm = roundToStep(clearGapMm, getTapeStepMm(format));
+  return [levelTrial, simulate(slopedBlockMm, slopedBlockMm)];
+}
+
+function simulateTreadSpacer({ layout }: TreadResult, format: LengthFormat): SpacerTrial {
+  const blockMm = roundOpening(layout.clearGapMm, layout.maxOpeningMm, format);
+  const centersMm = layout.centerMarksMm.map(
+    (_, index) => index * (blockMm + layout.balusterWidthMm),
+  );
+  return { blockMm, openingsMm: measureTreadOpenings(layout, centersMm) };
+}
