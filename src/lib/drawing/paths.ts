@@ -1,0 +1,58 @@
+import { createShear, roundCoordinate, type Point, type Transform } from './geometry';
+
+/** In local coordinates, so `top` is greater than `bottom`. */
+export interface Box {
+  left: number;
+  right: number;
+  bottom: number;
+  top: number;
+}
+
+function formatPoint([x, y]: Point): string {
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+}
+
+export function traceLine(...points: Point[]): string {
+  return `M${points.map(formatPoint).join('L')}`;
+}
+
+/**
+ * List the points clockwise. Shapes of one paint share a path, and under the nonzero fill rule
+ * the overlap of two opposite windings is a hole.
+ */
+export function tracePolygon(points: Point[]): string {
+  return `${traceLine(...points)}Z`;
+}
+
+export function traceBox(transform: Transform, box: Box, cornerRadius = 0): string {
+  const { left, right, bottom, top } = box;
+  const format = (x: number, y: number) => formatPoint(transform(x, y));
+  const radius = Math.min(cornerRadius, (right - left) / 2, (top - bottom) / 2);
+  if (radius <= 0) {
+    return `M${format(left, top)}L${format(right, top)}L${format(right, bottom)}L${format(left, bottom)}Z`;
+  }
+  return (
+    `M${format(left, top - radius)}Q${format(left, top)} ${format(left + radius, top)}` +
+    `L${format(right - radius, top)}Q${format(right, top)} ${format(right, top - radius)}` +
+    `L${format(right, bottom + radius)}Q${format(right, bottom)} ${format(right - radius, bottom)}` +
+    `L${format(left + radius, bottom)}Q${format(left, bottom)} ${format(left, bottom + radius)}Z`
+  );
+}
+
+export function traceRectangle(topLeft: Point, bottomRight: Point, cornerRadius = 0): string {
+  const width = bottomRight[0] - topLeft[0];
+  const height = bottomRight[1] - topLeft[1];
+  const box = { left: 0, right: width, bottom: -height, top: 0 };
+  return traceBox(createShear(topLeft, 0), box, cornerRadius);
+}
+
+export function tracePost(topLeft: Point, bottomRight: Point): string {
+  const width = bottomRight[0] - topLeft[0];
+  return traceRectangle(topLeft, bottomRight, Math.min(width * 0.14, 2));
+}
+
+export function traceEllipse([x, y]: Point, radiusX: number, radiusY: number): string {
+  const arc = `A${formatPoint([radiusX, radiusY])} 0 0 1 `;
+  const start = formatPoint([x - radiusX, y]);
+  return `M${start}${arc}${formatPoint([x + radiusX, y])}${arc}${start}Z`;
+}
