@@ -8,7 +8,13 @@ function createScreenProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreenTests.ts'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro loads the source too: the worklets plugin misses gestures in the CommonJS build.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+    },
   };
 }
 
