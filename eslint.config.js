@@ -19,7 +19,7 @@ const releaseZone = {
 
 const deviceModules = {
   regex:
-    '^(expo-(?!router|font)|react-native-webview|@react-native-async-storage/)|providers/services/(?!types$)',
+    '^(expo-(?!router|font)|react-native-webview|@react-native-async-storage/)|/services/(?!types$)',
   message: 'Only src/providers/services imports device modules. Call useServices().',
 };
 
