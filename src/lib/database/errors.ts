@@ -1,12 +1,10 @@
-import type { LayoutError } from '../layout/errors';
-
 export type RecordType = 'project' | 'section' | 'style' | 'rule';
 
 export type StorageFailure =
   | { code: 'newerDatabase'; version: number }
   /** `message` is the schema's user-facing text. */
   | { code: 'invalidInput'; message: string }
-  | { code: 'invalidLayout'; error: LayoutError }
+  | { code: 'invalidLayout'; reason: string | null }
   | { code: 'notFound'; recordType: RecordType; id: string }
   | { code: 'builtIn'; recordType: RecordType; id: string }
   | { code: 'inUse'; recordType: RecordType; sectionCount: number }

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { MATERIALS, PROFILES } from '../catalog/types';
 import type { BalusterSize } from '../layout/inputs';
+import { isAtMost } from '../length/tolerance';
 import { createLengthSchema, createRequiredTextSchema } from './fieldSchemas';
 import { LIMITS } from './limits';
 
@@ -10,7 +11,7 @@ export const balusterSizeShape = {
 };
 
 export const narrowestWidthCheck = z.refine<BalusterSize>(
-  (size) => size.narrowestWidthMm <= size.widthMm,
+  (size) => isAtMost(size.narrowestWidthMm, size.widthMm),
   { path: ['narrowestWidthMm'], error: 'Narrowest width cannot be more than the width' },
 );
 

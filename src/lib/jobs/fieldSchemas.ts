@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
-
-const MAX_LENGTH_MM = 10_000;
+import { MAX_LENGTH_MM } from '../layout/limits';
 
 /** SQLite drivers cut text at a NUL, and UTF-8 cannot hold an unpaired surrogate. */
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;

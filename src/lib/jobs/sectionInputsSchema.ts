@@ -1,13 +1,16 @@
 import * as z from 'zod/mini';
 import {
+  MAX_ANGLE_DEG,
+  MAX_BALUSTER_COUNT,
+  MAX_TREAD_COUNT,
+  MIN_ANGLE_DEG,
+} from '../layout/limits';
+import {
   createIntegerSchema,
   createLengthSchema,
   createNonNegativeLengthSchema,
 } from './fieldSchemas';
 
-const MAX_BALUSTER_COUNT = 500;
-const MIN_ANGLE_DEG = 20;
-const MAX_ANGLE_DEG = 45;
 const ANGLE_MESSAGE = `Stair angle must be from ${MIN_ANGLE_DEG}° to ${MAX_ANGLE_DEG}°`;
 
 const commonShape = {
@@ -63,7 +66,7 @@ export const sectionInputsSchema = z.discriminatedUnion(
       kind: z.literal('treads'),
       ...commonShape,
       ...stepsShape,
-      treadCount: createIntegerSchema('Number of treads', 1, MAX_BALUSTER_COUNT),
+      treadCount: createIntegerSchema('Number of treads', 1, MAX_TREAD_COUNT),
     }),
   ],
   'Rail type must be flat, stair rake or on the treads',
