@@ -27,6 +27,7 @@ const POINTER_HEIGHT = 5;
 const POINTER_HALF_WIDTH = 3.2;
 const BLADE_OFFSET = POINTER_HEIGHT + 1.5;
 const BLADE_HEIGHT_EM = 2.2;
+const MIN_TICK_SPACING = 2.2;
 const NUMBER_SPACING_EM = { imperial: 3.2, metric: 3.6 };
 
 /** The extent of the pointers and the blade, perpendicular to the tape. */
@@ -57,16 +58,19 @@ export function drawTape(transform: Transform, tape: Tape): Shape[] {
   const bladeHeight = textSize * BLADE_HEIGHT_EM;
   const getY = (bladeRatio: number) => direction * (BLADE_OFFSET + bladeRatio * bladeHeight);
   const baselineY = getY(0.69) - (textSize * DIGIT_HEIGHT_EM) / 2;
-  const minNumberedMm = Math.min(
-    (textSize * NUMBER_SPACING_EM[units]) / scale,
-    tape.lengthMm * 0.4,
+  // A short tape has closer numbers, so that it shows at least one.
+  const numberSpacing = clampValue(
+    length * 0.4,
+    textSize * 1.3,
+    textSize * NUMBER_SPACING_EM[units],
   );
-  const { numbered, middle, minor } = selectGraduations(units, minNumberedMm);
+  const { numbered, middle, minor } = selectGraduations(units, numberSpacing / scale);
   const unitLength = getTapeUnitMm(units) * scale;
 
   const ticks: string[] = [];
   const numbers: Shape[] = [];
-  for (let value = minor; value * unitLength < length - 1; value += minor) {
+  const step = minor * unitLength < MIN_TICK_SPACING ? middle : minor;
+  for (let value = step; value * unitLength < length - 1; value += step) {
     const x = value * unitLength;
     const isNumbered = value % numbered === 0;
     const tickRatio = isNumbered ? 0.4 : value % middle === 0 ? 0.28 : 0.16;
