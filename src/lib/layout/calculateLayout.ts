@@ -1,7 +1,7 @@
 import { isBelow } from '../length/tolerance';
 import type { LayoutError } from './errors';
 import type { RunMode } from './inputs';
-import { MAX_BALUSTER_COUNT, MIN_MANUAL_COUNT } from './limits';
+import { MIN_MANUAL_COUNT } from './limits';
 import { getOpeningStatus } from './openings';
 import type { InvalidLayout, ValidLayout } from './results';
 import { getHorizontalRunMm, toAlongRail, type Rake } from './slope';
@@ -10,6 +10,7 @@ import {
   validateAboveBalusterWidth,
   validateAngle,
   validateBalusterSize,
+  validateCount,
   validateLength,
   validateManualCount,
 } from './validation';
@@ -40,18 +41,12 @@ export function calculateLayout(input: LayoutInput): ValidLayout | InvalidLayout
   const balusterCount = input.overrideCount ?? automaticCount;
   const spacing = calculateSpacing(bay, balusterCount);
   const isManual = input.overrideCount !== undefined;
-  if (isBelow(spacing.endGapMm, 0)) {
-    return {
-      status: 'invalid',
-      error: { field: isManual ? 'count' : 'balusterWidth', code: 'balustersDoNotFit' },
-    };
-  }
-  if (balusterCount > MAX_BALUSTER_COUNT) {
-    return {
-      status: 'invalid',
-      error: { field: isManual ? 'count' : 'runLength', code: 'tooManyBalusters' },
-    };
-  }
+  const countError = validateCount(
+    balusterCount,
+    spacing.endGapMm,
+    isManual ? 'count' : 'runLength',
+  );
+  if (countError) return { status: 'invalid', error: countError };
 
   const angleDeg = input.rake?.angleDeg ?? 0;
   const firstCenterMm = spacing.endGapMm + balusterWidthMm / 2;

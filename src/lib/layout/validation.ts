@@ -1,7 +1,7 @@
 import { isAtMost, isBelow } from '../length/tolerance';
 import type { LayoutError, RangeErrorCode } from './errors';
 import type { BalusterSize, Steps } from './inputs';
-import { MAX_ANGLE_DEG, MAX_LENGTH_MM, MIN_ANGLE_DEG } from './limits';
+import { MAX_ANGLE_DEG, MAX_BALUSTER_COUNT, MAX_LENGTH_MM, MIN_ANGLE_DEG } from './limits';
 import { getStepAngleDeg } from './slope';
 
 // Each validator returns null for a valid value. Comparisons are written so that NaN is invalid.
@@ -66,4 +66,15 @@ export function validateAboveBalusterWidth(
 export function validateManualCount(count: number | null, minCount: number): LayoutError | null {
   const isValid = count === null || (Number.isInteger(count) && count >= minCount);
   return isValid ? null : { field: 'count', code: 'countOutOfRange', minCount };
+}
+
+/** `field` is the input that determined the count: 'count' when it is manual. */
+export function validateCount(
+  count: number,
+  gapMm: number,
+  field: 'count' | 'runLength' | 'treadCount',
+): LayoutError | null {
+  if (isBelow(gapMm, 0))
+    return { field: field === 'count' ? field : 'balusterWidth', code: 'balustersDoNotFit' };
+  return count > MAX_BALUSTER_COUNT ? { field, code: 'tooManyBalusters' } : null;
 }

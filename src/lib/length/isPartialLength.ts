@@ -10,14 +10,17 @@ const ENDINGS = [
   '1/2"',
   '.5',
   ',5',
-  ' 000',
   ...LENGTH_UNITS.flatMap(({ names }) => names),
 ];
+
+/** The start of millimeters grouped with a space: `1 85` of `1 850`. */
+const PARTIAL_GROUP = /^\s*\d{1,3}\s\d{1,2}$/;
 
 /** True when non-empty `text` does not parse, but would after more typing. */
 export function isPartialLength(text: string, units: Units): boolean {
   const parsed = parseLength(text, units);
   if (parsed.ok || parsed.error.code === 'empty') return false;
+  if (units === 'metric' && PARTIAL_GROUP.test(text)) return true;
   return ENDINGS.flatMap((ending) => listCompletions(text.toLowerCase(), ending)).some(
     (completion) => parseLength(completion, units).ok,
   );

@@ -16,7 +16,7 @@ export function normalizeLengthText(text: string): string {
       .replace(/\s+/g, ' ')
       .replace(/ ?([/-]) ?/g, '$1')
       // Ordinal denominators: 5/16ths, 3/32nds.
-      .replace(/(\/\d+)(th|nd)s?/, '$1')
+      .replace(/(\/\d+)(th|nd)s?\b/, '$1')
       // Abbreviation periods: 6 ft. 3 in.
       .replace(/([a-z])\.(?!\d)/g, '$1')
       .trim()

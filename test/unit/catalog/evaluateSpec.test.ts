@@ -1,0 +1,36 @@
+import { evaluateSpec } from '@/lib/catalog/evaluateSpec';
+import {
+  buildCustomChoice,
+  buildFlatInputs,
+  buildSpec,
+  buildStyleChoice,
+  buildTreadInputs,
+  BUILT_IN_CATALOG,
+} from '../../support/layoutBuilders';
+
+const evaluate = (overrides) => evaluateSpec(buildSpec(overrides), BUILT_IN_CATALOG);
+
+test('returns the result with its style and rule', () => {
+  expect(evaluate().layout).toMatchObject({
+    result: { balusterCount: 13 },
+    style: { name: 'Wood 2x2' },
+    rule: { name: 'Guard openings' },
+  });
+});
+
+test('a custom width has no style', () => {
+  expect(evaluate({ baluster: buildCustomChoice(38.1) }).layout.style).toBeNull();
+});
+
+test('a stair-only rule covers balusters on treads', () => {
+  expect(evaluate({ inputs: buildTreadInputs(), codeRuleId: 'irc-stair-guard' }).ok).toBe(true);
+});
+
+test.each([
+  ['styleMissing', { baluster: buildStyleChoice('deleted') }],
+  ['ruleMissing', { codeRuleId: 'deleted' }],
+  ['ruleNotApplicable', { codeRuleId: 'irc-stair-guard' }],
+  ['notPositive', { inputs: buildFlatInputs({ runLengthMm: 0 }) }],
+])('reports %s as an error', (code, overrides) => {
+  expect(evaluate(overrides)).toMatchObject({ ok: false, error: { code } });
+});
