@@ -1,18 +1,15 @@
-import { createContext, use, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 
+import { createRequiredContext } from './createRequiredContext';
 import type { Services } from './services/types';
 
-const ServicesContext = createContext<Services | null>(null);
+const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesProvider');
+
+export { useServices };
 
 export function ServicesProvider({
   services,
   children,
 }: PropsWithChildren<{ services: Services }>) {
   return <ServicesContext value={services}>{children}</ServicesContext>;
-}
-
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices must be called inside ServicesProvider');
-  return services;
 }

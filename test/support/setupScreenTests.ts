@@ -9,6 +9,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalStandIn'));
+
 setUpTests();
 
 // Fake time, since renderRouter installs fake timers: a slow machine does not consume it.

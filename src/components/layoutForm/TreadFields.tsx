@@ -1,0 +1,39 @@
+import type { LayoutEditor } from '@/hooks/useLayoutEditor';
+
+import { KeypadField } from '../keypad/KeypadField';
+import { LengthField } from '../keypad/LengthField';
+import { FieldRow } from '../ui/FieldRow';
+import { getFieldError, getFieldProps, getLengthFieldProps } from './fieldProps';
+import { NosingField } from './NosingField';
+
+export function TreadFields({ editor }: { editor: LayoutEditor }) {
+  // Neither the angle nor a style's width has a field here, so the tread reports their errors.
+  const styleError =
+    editor.draft.styleId === null ? undefined : getFieldError(editor, 'balusterWidth');
+  const treadError = getFieldError(editor, 'tread') ?? getFieldError(editor, 'angle') ?? styleError;
+
+  return (
+    <>
+      <FieldRow>
+        <LengthField label="Rise" {...getLengthFieldProps(editor, 'rise')} />
+        <LengthField
+          label="Tread"
+          hint="Nosing to nosing"
+          {...getLengthFieldProps(editor, 'tread')}
+          error={treadError}
+        />
+      </FieldRow>
+      <FieldRow minWidths={[132, 100, 100]}>
+        <KeypadField
+          mode="integer"
+          label="Number of treads"
+          text={editor.draft.treadCount}
+          onChangeText={(treadCount) => editor.applyChanges({ treadCount })}
+          {...getFieldProps(editor, 'treadCount')}
+        />
+        <NosingField editor={editor} />
+        <LengthField label="Post width" {...getLengthFieldProps(editor, 'postWidth')} />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/hooks/useSettings';
+import type { EvaluatedLayout } from '@/lib/catalog/types';
+import type { MarkReference } from '@/lib/layout/inputs';
+import { describeMarks, MARK_REFERENCE_LABELS } from '@/lib/messages/describeMarks';
+import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
+
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { MarkGrid } from './MarkGrid';
+
+interface TapeMarksProps {
+  layout: EvaluatedLayout;
+  balusterHeightMm?: number | null;
+  onChangeReference: (markReference: MarkReference) => void;
+  /** Without it the marks are only a list. Must keep its identity between renders. */
+  onStartMarking?: (index: number) => void;
+}
+
+const REFERENCE_SEGMENTS = (['nearEdge', 'center', 'farEdge'] as const).map((value) => ({
+  value,
+  label: MARK_REFERENCE_LABELS[value],
+}));
+
+export function TapeMarks({
+  layout,
+  balusterHeightMm = null,
+  onChangeReference,
+  onStartMarking,
+}: TapeMarksProps) {
+  const description = describeMarks(layout, useSettings(), balusterHeightMm);
+  const { marks, originLabel, firstCenter, stepNotice, spacerNotice, emptyReason } = description;
+
+  return (
+    <View style={styles.container}>
+      <View>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading">
+            Tape marks
+          </Text>
+          {firstCenter !== null && (
+            <Text variant="detail" color="mutedText">{`First center ${firstCenter}`}</Text>
+          )}
+        </View>
+        <Text variant="detail" color="mutedText">{`Measured ${originLabel}`}</Text>
+      </View>
+      <SegmentedControl
+        accessibilityLabel="Mark to"
+        segments={REFERENCE_SEGMENTS}
+        value={layout.result.inputs.markReference}
+        onChange={onChangeReference}
+      />
+      {stepNotice !== null && <Notice tone="info">{stepNotice}</Notice>}
+      {emptyReason !== null && <Notice tone="info">{emptyReason}</Notice>}
+      {marks.length > 0 && <MarkGrid marks={marks} onPressMark={onStartMarking} />}
+      {spacerNotice !== null && <Notice tone="warning">{spacerNotice}</Notice>}
+      {marks.length > 0 && onStartMarking && (
+        <Button label="Start marking" icon="play" onPress={() => onStartMarking(0)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: BLOCK_GAP, marginTop: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import { useTheme } from '@/providers/ThemeProvider';
+
+export function Divider({ color = 'border' }: { color?: 'border' | 'cardBorder' }) {
+  const { colors, borderWidth } = useTheme();
+  return <View style={{ height: borderWidth, backgroundColor: colors[color] }} />;
+}

@@ -1,0 +1,48 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { useTextStyle } from '@/hooks/useTextStyle';
+import { splitFractions } from '@/lib/length/splitFractions';
+import { FRACTION_SCALE } from '@/lib/theme/typography';
+
+import { Text, type TextProps } from './Text';
+
+interface LengthTextProps extends Omit<TextProps, 'children'> {
+  children: string;
+  /** Replaces the variant's size, for a figure that is fitted to its container. */
+  fontSize?: number;
+}
+
+const METRIC_UNIT = / (?:mm|cm|m)$/;
+
+/** A figure whose fraction or metric unit is set smaller, clear of the whole number. */
+export function LengthText({
+  children,
+  variant = 'figure',
+  color = 'text',
+  fontSize,
+  style,
+  ...props
+}: LengthTextProps) {
+  const variantSize = useTextStyle(variant, color).fontSize;
+  const smallStyle = { fontSize: (fontSize ?? variantSize) * FRACTION_SCALE };
+  const sizeStyle = fontSize !== undefined && { fontSize };
+  const amount = children.replace(METRIC_UNIT, '');
+  const unit = children.slice(amount.length);
+
+  return (
+    <Text variant={variant} color={color} style={[styles.figure, sizeStyle, style]} {...props}>
+      {splitFractions(amount).map(({ text, isFraction }, index) =>
+        isFraction ? (
+          <NativeText key={index} style={smallStyle}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
+      {unit !== '' && <NativeText style={smallStyle}>{unit}</NativeText>}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });

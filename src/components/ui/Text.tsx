@@ -1,0 +1,34 @@
+import { Children } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTextStyle } from '@/hooks/useTextStyle';
+import type { ColorRole } from '@/lib/theme/types';
+import { type TextVariant, widenMixedNumbers } from '@/lib/theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  children,
+  ...props
+}: TextProps) {
+  const { textStyle, maxFontSizeMultiplier } = useTextStyle(variant, color);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[textStyle, align && { textAlign: align }, style]}
+      {...props}
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? widenMixedNumbers(child) : child,
+      )}
+    </NativeText>
+  );
+}

@@ -1,0 +1,77 @@
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useTextStyle } from '@/hooks/useTextStyle';
+import { useKeypadStore } from '@/providers/KeypadProvider';
+import { useTheme } from '@/providers/ThemeProvider';
+
+import { FieldFrame } from './FieldFrame';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
+  label: string;
+  value: string;
+  /** Shown as a count. Longer text is kept, for validation to refuse, so a paste loses nothing. */
+  characterLimit?: number;
+  hint?: string;
+  error?: string;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
+}
+
+export function TextField({
+  label,
+  value,
+  characterLimit,
+  hint,
+  error,
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors, keyboardAppearance } = useTheme();
+  const { textStyle, maxFontSizeMultiplier } = useTextStyle('bodyMedium', 'text');
+  const keypadStore = useKeypadStore();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  const isCountShown = characterLimit !== undefined && (isFocused || value.length > characterLimit);
+
+  return (
+    <FieldFrame
+      label={label}
+      labelDetail={isCountShown ? `${value.length} of ${characterLimit}` : undefined}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+      onPress={() => inputRef.current?.focus()}
+    >
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        value={value}
+        placeholderTextColor={colors.mutedText}
+        cursorColor={colors.text}
+        keyboardAppearance={keyboardAppearance}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[textStyle, styles.input, inputProps.multiline && styles.multiline]}
+        onFocus={(event) => {
+          keypadStore.getState().closeKeypad();
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 0, paddingVertical: 4, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { minHeight: 88, maxHeight: 200, textAlignVertical: 'top' },
+});
