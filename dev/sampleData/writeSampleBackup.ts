@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import { writeFileSync } from 'node:fs';
 import { LIMITS } from '../../src/lib/jobs/limits';
 import { createSampleBackup } from './createSampleBackup';

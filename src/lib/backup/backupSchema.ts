@@ -17,10 +17,10 @@ const timestampSchema = z
   .int(DATE_MESSAGE)
   .check(z.gte(0, DATE_MESSAGE), z.lte(MAX_TIMESTAMP, DATE_MESSAGE));
 
-/** The fields that every version of the format has. */
+/** Identifies a file of any version, even one whose `version` is damaged. */
 export const headerSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.int().check(z.gte(1)),
+  version: z.catch(z.int(), 0),
 });
 
 const backupSectionSchema = z.extend(sectionSchema, { id: idSchema, updatedAt: timestampSchema });
@@ -41,6 +41,7 @@ const backupProjectSchema = z.extend(projectSchema, {
 });
 
 export const backupSchema = z.extend(headerSchema, {
+  version: z.literal(BACKUP_VERSION, 'Its version number is not readable'),
   createdAt: timestampSchema,
   settings: z.extend(settingsSchema, { worksiteDefault: z.nullable(z.boolean()) }),
   branding: z.extend(brandingSchema, { logoPngBase64: z.nullable(logoSchema) }),

@@ -2,29 +2,12 @@ import type { Catalog } from '../catalog/types';
 import { createSnapshot, hasResultChanged, summarizeChanges } from '../jobs/snapshot';
 import type { CatalogReference, EditImpact, SectionUsage } from '../jobs/types';
 import { readCatalog } from './catalog';
-import { StorageError } from './errors';
 import { refreshProjects } from './projectRows';
 import { selectSections, toSectionRow } from './sectionRows';
 import type { SqlReader, Transaction } from './types';
 import { upsertRows } from './writeRows';
 
 const REFERENCE_COLUMNS = { style: 'style_id', rule: 'code_rule_id' } as const;
-
-export function assertCustomEntry(catalog: Catalog, reference: CatalogReference): void {
-  const entries = reference.recordType === 'style' ? catalog.styles : catalog.rules;
-  const entry = entries.find(({ id }) => id === reference.id);
-  if (!entry) throw new StorageError({ code: 'notFound', ...reference });
-  if (entry.builtIn) throw new StorageError({ code: 'builtIn', ...reference });
-}
-
-/** Built-in entries are not in the database, so no foreign key can protect these references. */
-export async function assertDeletable(reader: SqlReader, reference: CatalogReference) {
-  assertCustomEntry(await readCatalog(reader), reference);
-  const sectionCount = (await listUsages(reader, reference)).length;
-  if (sectionCount > 0) {
-    throw new StorageError({ code: 'inUse', recordType: reference.recordType, sectionCount });
-  }
-}
 
 export function listUsages(
   reader: SqlReader,

@@ -1,52 +1,35 @@
 import type { CodeRule } from '../catalog/types';
 import { ruleSchema } from '../jobs/catalogSchemas';
-import { summarizeChanges } from '../jobs/snapshot';
-import type { EditImpact, RuleFields, SectionUsage } from '../jobs/types';
-import { readCatalog } from './catalog';
+import type { SectionUsage, RuleFields } from '../jobs/types';
+import { listUsages } from './catalogUsage';
 import {
-  assertCustomEntry,
-  assertDeletable,
-  evaluateUsages,
-  listUsages,
-  recalculateUsages,
-} from './catalogUsage';
-import { parseInput } from './parseInput';
+  createEntry,
+  deleteEntry,
+  previewEntryEdit,
+  updateEntry,
+  type EntryType,
+} from './customEntries';
 import type { Database, SqlReader } from './types';
-import { insertRows, upsertRows, type Row } from './writeRows';
+import type { Row } from './writeRows';
+
+const RULE_TYPE: EntryType<RuleFields> = {
+  recordType: 'rule',
+  table: 'custom_rules',
+  catalogKey: 'rules',
+  schema: ruleSchema,
+  toRow: toRuleRow,
+};
 
 export function createRule(database: Database, fields: RuleFields): Promise<CodeRule> {
-  return database.write(async (transaction) => {
-    const rule = parseRule(transaction.createId(), fields);
-    await insertRows(transaction, 'custom_rules', [toRuleRow(rule)]);
-    return rule;
-  });
+  return createEntry(database, RULE_TYPE, fields);
 }
 
-export function previewRuleEdit(
-  database: Database,
-  id: string,
-  fields: RuleFields,
-): Promise<EditImpact> {
-  const reference = { recordType: 'rule', id } as const;
-  return database.read(async (reader) => {
-    const catalog = await readCatalog(reader);
-    assertCustomEntry(catalog, reference);
-    const edited = { ...catalog, rules: [parseRule(id, fields)] };
-    return summarizeChanges(await evaluateUsages(reader, reference, edited, database.getTime()));
-  });
+export function previewRuleEdit(database: Database, id: string, fields: RuleFields) {
+  return previewEntryEdit(database, RULE_TYPE, id, fields);
 }
 
-export function updateRule(
-  database: Database,
-  id: string,
-  fields: RuleFields,
-): Promise<EditImpact> {
-  const reference = { recordType: 'rule', id } as const;
-  return database.write(async (transaction) => {
-    assertCustomEntry(await readCatalog(transaction), reference);
-    await upsertRows(transaction, 'custom_rules', [toRuleRow(parseRule(id, fields))]);
-    return recalculateUsages(transaction, reference);
-  });
+export function updateRule(database: Database, id: string, fields: RuleFields) {
+  return updateEntry(database, RULE_TYPE, id, fields);
 }
 
 export function listSectionsUsingRule(database: SqlReader, id: string): Promise<SectionUsage[]> {
@@ -56,8 +39,7 @@ export function listSectionsUsingRule(database: SqlReader, id: string): Promise<
 /** Deleting the default rule returns that setting to the region's rule. */
 export function deleteRule(database: Database, id: string): Promise<void> {
   return database.write(async (transaction) => {
-    await assertDeletable(transaction, { recordType: 'rule', id });
-    await transaction.run('DELETE FROM custom_rules WHERE id = ?', [id]);
+    await deleteEntry(transaction, RULE_TYPE, id);
     await transaction.run(
       'UPDATE settings SET default_code_rule_id = NULL WHERE default_code_rule_id = ?',
       [id],
@@ -75,8 +57,4 @@ export function toRuleRow(rule: CodeRule): Row {
     triangle_limit_mm: rule.triangleLimitMm,
     triangle_citation: rule.triangleCitation,
   };
-}
-
-function parseRule(id: string, fields: RuleFields): CodeRule {
-  return { ...parseInput(ruleSchema, fields), id, builtIn: false };
 }

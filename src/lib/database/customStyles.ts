@@ -1,52 +1,35 @@
 import type { BalusterStyle } from '../catalog/types';
 import { styleSchema } from '../jobs/catalogSchemas';
-import { summarizeChanges } from '../jobs/snapshot';
-import type { EditImpact, SectionUsage, StyleFields } from '../jobs/types';
-import { readCatalog } from './catalog';
+import type { SectionUsage, StyleFields } from '../jobs/types';
+import { listUsages } from './catalogUsage';
 import {
-  assertCustomEntry,
-  assertDeletable,
-  evaluateUsages,
-  listUsages,
-  recalculateUsages,
-} from './catalogUsage';
-import { parseInput } from './parseInput';
+  createEntry,
+  deleteEntry,
+  previewEntryEdit,
+  updateEntry,
+  type EntryType,
+} from './customEntries';
 import type { Database, SqlReader } from './types';
-import { insertRows, upsertRows, type Row } from './writeRows';
+import type { Row } from './writeRows';
+
+const STYLE_TYPE: EntryType<StyleFields> = {
+  recordType: 'style',
+  table: 'custom_styles',
+  catalogKey: 'styles',
+  schema: styleSchema,
+  toRow: toStyleRow,
+};
 
 export function createStyle(database: Database, fields: StyleFields): Promise<BalusterStyle> {
-  return database.write(async (transaction) => {
-    const style = parseStyle(transaction.createId(), fields);
-    await insertRows(transaction, 'custom_styles', [toStyleRow(style)]);
-    return style;
-  });
+  return createEntry(database, STYLE_TYPE, fields);
 }
 
-export function previewStyleEdit(
-  database: Database,
-  id: string,
-  fields: StyleFields,
-): Promise<EditImpact> {
-  const reference = { recordType: 'style', id } as const;
-  return database.read(async (reader) => {
-    const catalog = await readCatalog(reader);
-    assertCustomEntry(catalog, reference);
-    const edited = { ...catalog, styles: [parseStyle(id, fields)] };
-    return summarizeChanges(await evaluateUsages(reader, reference, edited, database.getTime()));
-  });
+export function previewStyleEdit(database: Database, id: string, fields: StyleFields) {
+  return previewEntryEdit(database, STYLE_TYPE, id, fields);
 }
 
-export function updateStyle(
-  database: Database,
-  id: string,
-  fields: StyleFields,
-): Promise<EditImpact> {
-  const reference = { recordType: 'style', id } as const;
-  return database.write(async (transaction) => {
-    assertCustomEntry(await readCatalog(transaction), reference);
-    await upsertRows(transaction, 'custom_styles', [toStyleRow(parseStyle(id, fields))]);
-    return recalculateUsages(transaction, reference);
-  });
+export function updateStyle(database: Database, id: string, fields: StyleFields) {
+  return updateEntry(database, STYLE_TYPE, id, fields);
 }
 
 export function listSectionsUsingStyle(database: SqlReader, id: string): Promise<SectionUsage[]> {
@@ -54,10 +37,7 @@ export function listSectionsUsingStyle(database: SqlReader, id: string): Promise
 }
 
 export function deleteStyle(database: Database, id: string): Promise<void> {
-  return database.write(async (transaction) => {
-    await assertDeletable(transaction, { recordType: 'style', id });
-    await transaction.run('DELETE FROM custom_styles WHERE id = ?', [id]);
-  });
+  return database.write((transaction) => deleteEntry(transaction, STYLE_TYPE, id));
 }
 
 export function toStyleRow(style: BalusterStyle): Row {
@@ -71,8 +51,4 @@ export function toStyleRow(style: BalusterStyle): Row {
     depth_mm: style.depthMm,
     default_length_mm: style.defaultLengthMm,
   };
-}
-
-function parseStyle(id: string, fields: StyleFields): BalusterStyle {
-  return { ...parseInput(styleSchema, fields), id, builtIn: false };
 }

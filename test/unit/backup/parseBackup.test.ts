@@ -81,6 +81,7 @@ test.each([
   ['projects.0.id', '../settings', `${IN_PROJECT}. An ID is not readable.`],
   ['projects.1.name', '', 'in project number 2. Project name is required.'],
   ['projects.1', null, 'in project number 2. Some details are missing'],
+  ['version', '1', 'This backup has a problem. Its version number is not readable.'],
   ['projects', {}, 'This backup has a problem. Some details are missing'],
   ['styles.0.narrowestWidthMm', 99, 'in style “Shop cedar”. Narrowest width cannot be more'],
   ['styles.0.id', 'wood-square-1-1-2', 'in style “Shop cedar”. It is listed twice.'],
