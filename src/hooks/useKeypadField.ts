@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import type { TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -29,15 +29,18 @@ export function useKeypadField({ name, nextName, mode, text, onChangeText }: Key
     onChangeText(nextText);
   }
 
-  const pressKey = useEffectEvent((key: KeypadKey) => {
+  const pressKeyRef = useRef<(key: KeypadKey) => void>(null);
+  useLayoutEffect(() => {
     // A unit key qualifies the selected number; every other key replaces it.
-    changeText(applyKey(isSelected && key.kind !== 'unit' ? '' : text, key));
+    pressKeyRef.current = (key) =>
+      changeText(applyKey(isSelected && key.kind !== 'unit' ? '' : text, key));
   });
 
   useEffect(() => {
     if (!isActive) return;
     const getView = () => frameRef.current;
-    store.setState({ target: { mode, nextName, getView, pressKey: (key) => pressKey(key) } });
+    const pressKey = (key: KeypadKey) => pressKeyRef.current?.(key);
+    store.setState({ target: { mode, nextName, getView, pressKey } });
   }, [isActive, mode, nextName, store]);
 
   useEffect(() => {

@@ -3,15 +3,12 @@ import type { LayoutEditor } from '@/hooks/useLayoutEditor';
 import { LengthField } from '../keypad/LengthField';
 import { FieldRow } from '../ui/FieldRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { getFieldError, getLengthFieldProps } from './fieldProps';
+import { getLengthFieldProps } from './fieldProps';
 import { RUN_AXIS_SEGMENTS, RUN_MODE_SEGMENTS } from './segments';
 import { SlopeFields } from './SlopeFields';
 
 export function RunFields({ editor }: { editor: LayoutEditor }) {
   const { draft, evaluation, applyChanges } = editor;
-
-  // A style has no width field, so a run too short for it is reported here.
-  const styleError = draft.styleId === null ? undefined : getFieldError(editor, 'balusterWidth');
 
   return (
     <>
@@ -20,7 +17,6 @@ export function RunFields({ editor }: { editor: LayoutEditor }) {
           label="Run length"
           placeholder="Tap to enter"
           {...getLengthFieldProps(editor, 'runLength')}
-          error={getFieldError(editor, 'runLength') ?? styleError}
         />
         <LengthField label="Post width" {...getLengthFieldProps(editor, 'postWidth')} />
       </FieldRow>

@@ -3,15 +3,10 @@ import type { LayoutEditor } from '@/hooks/useLayoutEditor';
 import { KeypadField } from '../keypad/KeypadField';
 import { LengthField } from '../keypad/LengthField';
 import { FieldRow } from '../ui/FieldRow';
-import { getFieldError, getFieldProps, getLengthFieldProps } from './fieldProps';
+import { getFieldProps, getLengthFieldProps } from './fieldProps';
 import { NosingField } from './NosingField';
 
 export function TreadFields({ editor }: { editor: LayoutEditor }) {
-  // Neither the angle nor a style's width has a field here, so the tread reports their errors.
-  const styleError =
-    editor.draft.styleId === null ? undefined : getFieldError(editor, 'balusterWidth');
-  const treadError = getFieldError(editor, 'tread') ?? getFieldError(editor, 'angle') ?? styleError;
-
   return (
     <>
       <FieldRow>
@@ -20,7 +15,6 @@ export function TreadFields({ editor }: { editor: LayoutEditor }) {
           label="Tread"
           hint="Nosing to nosing"
           {...getLengthFieldProps(editor, 'tread')}
-          error={treadError}
         />
       </FieldRow>
       <FieldRow minWidths={[132, 100, 100]}>

@@ -21,7 +21,7 @@ export function LiveResultCard({ editor }: { editor: LayoutEditor }) {
   const format = useSettings();
   const layout = evaluation.state === 'valid' ? evaluation.layout : null;
   const description = layout && describeResult(layout, format);
-  const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen());
+  const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen(), draft.kind);
   useResultFeedback(description);
 
   const { count, minCount, automaticCount } = getAdjustableCount(draft, layout);
