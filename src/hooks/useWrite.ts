@@ -12,6 +12,7 @@ export type WriteResult<Value> = { ok: true; value: Value } | { ok: false };
 interface WriteOptions {
   /** Ignores every call after the first success: for a screen that closes once it has saved. */
   isSingleUse?: boolean;
+  describeError?: (error: unknown) => string;
 }
 
 /**
@@ -20,7 +21,7 @@ interface WriteOptions {
  */
 export function useWrite<Parameters extends unknown[], Value>(
   write: (database: Database, ...parameters: Parameters) => Promise<Value>,
-  { isSingleUse = false }: WriteOptions = {},
+  { isSingleUse = false, describeError = describeSaveError }: WriteOptions = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
@@ -37,7 +38,7 @@ export function useWrite<Parameters extends unknown[], Value>(
     try {
       result = { ok: true, value: await write(database, ...parameters) };
     } catch (error) {
-      showMessage(describeSaveError(error));
+      showMessage(describeError(error));
     }
 
     // A write that spans stores may have committed before it failed, so this runs in both cases.
