@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
+import { TEXT_VARIANTS } from '@/lib/theme/typography';
+
 import { LengthText } from './LengthText';
 import { Text } from './Text';
 
@@ -8,20 +11,47 @@ interface FigureProps {
   value: string;
   isAccented?: boolean;
   isCentered?: boolean;
+  /** Shrinks the value without changing the figure's height. */
+  maxFontSize?: number;
 }
 
+const LINE_HEIGHT_EM = 1.25;
+
 /** A number over its label, on a result card. */
-export function Figure({ label, value, isAccented = false, isCentered = false }: FigureProps) {
+export function Figure({
+  label,
+  value,
+  isAccented = false,
+  isCentered = false,
+  maxFontSize = Infinity,
+}: FigureProps) {
+  const { fontSize, maxScale } = TEXT_VARIANTS.figureLarge;
+  const fullSize = Math.round(fontSize * Math.min(useContentSize().textScale, maxScale));
+
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={isCentered && styles.centered}>
-      <LengthText variant="figureLarge" color={isAccented ? 'cardAccent' : 'cardText'}>
-        {value}
-      </LengthText>
-      <Text variant="label" color="cardMutedText">
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.figure, isCentered && styles.centered]}
+    >
+      <View style={[styles.value, { minHeight: fullSize * LINE_HEIGHT_EM }]}>
+        <LengthText
+          color={isAccented ? 'cardAccent' : 'cardText'}
+          fontSize={Math.min(fullSize, maxFontSize)}
+          allowFontScaling={false}
+        >
+          {value}
+        </LengthText>
+      </View>
+      <Text variant="label" color="cardMutedText" align={isCentered ? 'center' : undefined}>
         {label}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ centered: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+  centered: { alignItems: 'center' },
+  value: { justifyContent: 'flex-end' },
+});

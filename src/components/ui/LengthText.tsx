@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
-import { splitFractions } from '@/lib/length/splitFractions';
+import { splitFigure } from '@/lib/theme/figureRuns';
 import { FRACTION_SCALE } from '@/lib/theme/typography';
 
 import { Text, type TextProps } from './Text';
@@ -11,8 +11,6 @@ interface LengthTextProps extends Omit<TextProps, 'children'> {
   /** Replaces the variant's size, for a figure that is fitted to its container. */
   fontSize?: number;
 }
-
-const METRIC_UNIT = / (?:mm|cm|m)$/;
 
 /** A figure whose fraction or metric unit is set smaller, clear of the whole number. */
 export function LengthText({
@@ -26,13 +24,11 @@ export function LengthText({
   const variantSize = useTextStyle(variant, color).fontSize;
   const smallStyle = { fontSize: (fontSize ?? variantSize) * FRACTION_SCALE };
   const sizeStyle = fontSize !== undefined && { fontSize };
-  const amount = children.replace(METRIC_UNIT, '');
-  const unit = children.slice(amount.length);
 
   return (
     <Text variant={variant} color={color} style={[styles.figure, sizeStyle, style]} {...props}>
-      {splitFractions(amount).map(({ text, isFraction }, index) =>
-        isFraction ? (
+      {splitFigure(children).map(({ text, isSmall }, index) =>
+        isSmall ? (
           <NativeText key={index} style={smallStyle}>
             {text}
           </NativeText>
@@ -40,7 +36,6 @@ export function LengthText({
           text
         ),
       )}
-      {unit !== '' && <NativeText style={smallStyle}>{unit}</NativeText>}
     </Text>
   );
 }

@@ -30,6 +30,7 @@ export const TEXT_VARIANTS = {
   heading: createMetrics('condensedSemiBold', 21, null, 1.6),
   figureLarge: createMetrics('condensedSemiBold', 32, null, 1.5),
   figure: createMetrics('condensedSemiBold', 27, null, 1.5),
+  mark: createMetrics('condensedBold', 96, null, 1.3),
   badge: createMetrics('condensedBold', 19, 23, 1.5),
   badgeSmall: createMetrics('condensedBold', 13, 16, 1.6),
   key: createMetrics('condensedSemiBold', 25, 30, 1.3),
