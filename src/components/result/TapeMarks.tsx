@@ -1,9 +1,11 @@
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
 import type { EvaluatedLayout } from '@/lib/catalog/types';
 import type { MarkReference } from '@/lib/layout/inputs';
 import { describeMarks, MARK_REFERENCE_LABELS } from '@/lib/messages/describeMarks';
+import type { MarkDescription } from '@/lib/messages/types';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
 import { Button } from '../ui/Button';
@@ -20,6 +22,8 @@ interface TapeMarksProps {
   onStartMarking?: (index: number) => void;
 }
 
+const NO_MARKS: MarkDescription[] = [];
+
 const REFERENCE_SEGMENTS = (['nearEdge', 'center', 'farEdge'] as const).map((value) => ({
   value,
   label: MARK_REFERENCE_LABELS[value],
@@ -31,8 +35,14 @@ export function TapeMarks({
   onChangeReference,
   onStartMarking,
 }: TapeMarksProps) {
-  const description = describeMarks(layout, useSettings(), balusterHeightMm);
+  const format = useSettings();
+  const description = useMemo(
+    () => describeMarks(layout, format, balusterHeightMm),
+    [layout, format, balusterHeightMm],
+  );
   const { marks, originLabel, firstCenter, stepNotice, spacerNotice, emptyReason } = description;
+  // A long list renders after the result card, so that it never delays a key press.
+  const listedMarks = useDeferredValue(marks, NO_MARKS);
 
   return (
     <View style={styles.container}>
@@ -55,7 +65,7 @@ export function TapeMarks({
       />
       {stepNotice !== null && <Notice tone="info">{stepNotice}</Notice>}
       {emptyReason !== null && <Notice tone="info">{emptyReason}</Notice>}
-      {marks.length > 0 && <MarkGrid marks={marks} onPressMark={onStartMarking} />}
+      {marks.length > 0 && <MarkGrid marks={listedMarks} onPressMark={onStartMarking} />}
       {spacerNotice !== null && <Notice tone="warning">{spacerNotice}</Notice>}
       {marks.length > 0 && onStartMarking && (
         <Button label="Start marking" icon="play" onPress={() => onStartMarking(0)} />

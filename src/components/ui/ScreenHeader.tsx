@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
+import { useContentSize } from '@/hooks/useContentSize';
 import { useGoBack } from '@/hooks/useGoBack';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -23,13 +24,14 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, exit, children }: PropsWithChildren<ScreenHeaderProps>) {
   const styles = useStyles();
   const goBack = useGoBack();
+  const tabTitleVariant = useContentSize().isCompact ? 'titleCompact' : 'title';
 
   return (
     <View style={styles.header}>
       {exit && <IconButton {...EXIT_BUTTONS[exit]} onPress={goBack} />}
       <View style={[styles.title, exit && styles.titleAfterButton]}>
         {title !== undefined && (
-          <Text role="heading" variant={exit ? 'heading' : 'title'} numberOfLines={2}>
+          <Text role="heading" variant={exit ? 'heading' : tabTitleVariant} numberOfLines={2}>
             {title}
           </Text>
         )}

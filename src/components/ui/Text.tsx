@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTextStyle } from '@/hooks/useTextStyle';
 import type { ColorRole } from '@/lib/theme/types';
-import { type TextVariant, widenMixedNumbers } from '@/lib/theme/typography';
+import { type TextVariant, typesetLengths } from '@/lib/theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,7 +27,7 @@ export function Text({
       {...props}
     >
       {Children.map(children, (child) =>
-        typeof child === 'string' ? widenMixedNumbers(child) : child,
+        typeof child === 'string' ? typesetLengths(child) : child,
       )}
     </NativeText>
   );

@@ -27,6 +27,7 @@ function createMetrics(
 
 export const TEXT_VARIANTS = {
   title: createMetrics('condensedBold', 30, 36, 1.3),
+  titleCompact: createMetrics('condensedBold', 27, 33, 1.3),
   heading: createMetrics('condensedSemiBold', 21, null, 1.6),
   figureLarge: createMetrics('condensedSemiBold', 32, null, 1.5),
   figure: createMetrics('condensedSemiBold', 27, null, 1.5),
@@ -55,7 +56,10 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** Size of a fraction relative to its whole number. */
 export const FRACTION_SCALE = 2 / 3;
 
-/** Barlow's space is so narrow that `1 1/2` reads as `11/2`. The result also never wraps there. */
-export function widenMixedNumbers(text: string): string {
-  return text.replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0\u00A0');
+/**
+ * Keeps each length on one line, and widens the space of a mixed number: Barlow's is so narrow that
+ * `1 1/2` reads as `11/2`.
+ */
+export function typesetLengths(text: string): string {
+  return text.replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0\u00A0').replace(/(\d) (?=mm\b)/g, '$1\u00A0');
 }
