@@ -1,0 +1,5 @@
+import { ProjectsScreen } from '@/components/jobBook/ProjectsScreen';
+
+export default function JobBookScreen() {
+  return <ProjectsScreen title="Job Book" presentation="tab" />;
+}

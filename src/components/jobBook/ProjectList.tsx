@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useProjectActions } from '@/hooks/useProjectActions';
+import type { ProjectListData } from '@/hooks/useProjects';
+import type { ProjectSummary } from '@/lib/jobs/types';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { SwipeableProjectCard } from './SwipeableProjectCard';
+
+interface ProjectListProps {
+  data: ProjectListData;
+  /** Follows the last card, and stands alone when there is none. */
+  footer: ReactElement;
+  onEndReached: () => void;
+}
+
+export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
+  const actions = useProjectActions();
+  const listRef = useRef<FlashListRef<ProjectSummary>>(null);
+  const openSwipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [data.options]);
+
+  function replaceOpenSwipeable(swipeable: SwipeableMethods | null) {
+    if (openSwipeableRef.current !== swipeable) openSwipeableRef.current?.close();
+    openSwipeableRef.current = swipeable;
+  }
+
+  function handleScrollStart() {
+    Keyboard.dismiss();
+    replaceOpenSwipeable(null);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={data.projects}
+      keyExtractor={(project) => project.id}
+      renderItem={({ item }) => (
+        <SwipeableProjectCard
+          project={item}
+          actions={actions}
+          onSwipeStart={replaceOpenSwipeable}
+        />
+      )}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      // Otherwise a project that moves to the top is inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={handleScrollStart}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

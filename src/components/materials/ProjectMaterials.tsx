@@ -1,0 +1,32 @@
+import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
+
+import { ExportButton } from '../project/ExportButton';
+import { EmptyState } from '../ui/EmptyState';
+import { GroupTitle } from '../ui/ListGroup';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { MaterialList } from './MaterialList';
+
+export function ProjectMaterials({ project, sections }: ProjectWithSections) {
+  const hasSections = sections.length > 0;
+  return (
+    <Screen
+      presentation="stack"
+      header={<ScreenHeader exit="back" title="Bill of materials" />}
+      footer={hasSections && <ExportButton projectId={project.id} />}
+    >
+      {hasSections ? (
+        <>
+          <GroupTitle>{project.name}</GroupTitle>
+          <MaterialList sections={sections} />
+        </>
+      ) : (
+        <EmptyState
+          icon="list-outline"
+          title="Nothing to order yet"
+          message="Add a section to this project to see its balusters, rails and posts."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useContentSize } from '@/hooks/useContentSize';
+import type { MaterialsDescription } from '@/lib/messages/describeMaterials';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { Figure } from '../ui/Figure';
+
+/** Beyond this many characters in all, the four figures overflow one line. */
+const MAX_SINGLE_LINE_LENGTH = 14;
+
+export function TotalsFigures({ totals }: Pick<MaterialsDescription, 'totals'>) {
+  const { isCompact } = useContentSize();
+  const totalLength = totals.map(({ value }) => value).join('').length;
+  const isGrid = isCompact || totalLength > MAX_SINGLE_LINE_LENGTH;
+
+  return (
+    <View style={styles.figures}>
+      {totals.map((total, index) => (
+        <View key={total.label} style={isGrid && styles.gridCell}>
+          <Figure {...total} isAccented={index === 0} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  gridCell: { minWidth: '47%', maxWidth: '100%' },
+});

@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+
+import { useDialogs } from '@/hooks/useDialogs';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
+import { StorageError } from '@/lib/database/errors';
+import { LIMITS } from '@/lib/jobs/limits';
+import { describeSaveError } from '@/lib/messages/describeStorageError';
+
+import { Button } from '../ui/Button';
+import { FieldRow } from '../ui/FieldRow';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ExportButton } from './ExportButton';
+import { NoSectionsState } from './NoSectionsState';
+import { ProjectOverview } from './ProjectOverview';
+import { SectionList } from './SectionList';
+
+export function ProjectDetail({ project, sections }: ProjectWithSections) {
+  const router = useRouter();
+  const { showMessage } = useDialogs();
+  const actions = useProjectActions({ onDeleted: useGoBack() });
+  const target = { ...project, sectionCount: sections.length };
+
+  function openSectionForm(pathname: '/edit/section' | '/edit/split-run') {
+    if (sections.length < LIMITS.sectionsPerProject) {
+      router.navigate({ pathname, params: { projectId: project.id } });
+    } else {
+      showMessage(
+        'This project is full',
+        describeSaveError(new StorageError({ code: 'sectionLimit' })),
+      );
+    }
+  }
+
+  const addSection = () => openSectionForm('/edit/section');
+  const splitRun = () => openSectionForm('/edit/split-run');
+  const showMenu = () =>
+    actions.showProjectMenu(target, {
+      label: 'Split a long run',
+      icon: 'cut-outline',
+      onSelect: splitRun,
+    });
+
+  const header = (
+    <ScreenHeader exit="back">
+      <IconButton
+        icon="create-outline"
+        accessibilityLabel="Edit project"
+        onPress={() => actions.editProject(project.id)}
+      />
+      <IconButton icon="ellipsis-horizontal" accessibilityLabel="Project menu" onPress={showMenu} />
+    </ScreenHeader>
+  );
+  const overview = (
+    <ProjectOverview
+      project={project}
+      sections={sections}
+      onUnarchive={() => actions.toggleArchived(target)}
+    />
+  );
+  const footer = (
+    <FieldRow>
+      <Button label="Add section" icon="add" variant="secondary" onPress={addSection} />
+      <ExportButton projectId={project.id} />
+    </FieldRow>
+  );
+
+  return sections.length === 0 ? (
+    <Screen presentation="stack" header={header}>
+      {overview}
+      <NoSectionsState onAddSection={addSection} onSplitRun={splitRun} />
+    </Screen>
+  ) : (
+    <Screen presentation="stack" header={header} footer={footer} isScrollable={false}>
+      <SectionList project={project} sections={sections} header={overview} />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { useSectionLayout } from '@/hooks/useSectionLayout';
+import { useSettings } from '@/hooks/useSettings';
+import type { SavedSection } from '@/lib/jobs/types';
+import { describeRun } from '@/lib/messages/describeRun';
+import { SPACING } from '@/lib/theme/metrics';
+import { useServices } from '@/providers/ServicesProvider';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { SectionTitle } from './SectionTitle';
+
+interface ReorderRowProps {
+  section: SavedSection;
+  index: number;
+  isLast: boolean;
+  onMove: (move: { from: number; to: number }) => void;
+}
+
+export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) {
+  const { haptics } = useServices();
+  const format = useSettings();
+  const layout = useSectionLayout(section);
+  const activateDrag = useReorderableDrag();
+
+  function startDrag() {
+    haptics.playStep();
+    activateDrag();
+  }
+
+  // Screen readers use the two buttons, so neither drag target is an accessibility element.
+  return (
+    <Pressable accessible={false} tabIndex={-1} onLongPress={startDrag} style={styles.cell}>
+      <Card isPadded={false} style={styles.row}>
+        <Pressable aria-hidden tabIndex={-1} onPressIn={startDrag} style={styles.handle}>
+          <Icon name="reorder-three" size={26} color="mutedText" />
+        </Pressable>
+        <View accessible style={styles.text}>
+          <SectionTitle section={section} />
+          {layout && (
+            <Text variant="detail" color="mutedText">
+              {describeRun(layout, format)}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="arrow-up"
+          accessibilityLabel={`Move ${section.label} up`}
+          isDisabled={index === 0}
+          onPress={() => onMove({ from: index, to: index - 1 })}
+        />
+        <IconButton
+          icon="arrow-down"
+          accessibilityLabel={`Move ${section.label} down`}
+          isDisabled={isLast}
+          onPress={() => onMove({ from: index, to: index + 1 })}
+        />
+      </Card>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.sm },
+  handle: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  text: { flex: 1, paddingVertical: SPACING.md },
+});
