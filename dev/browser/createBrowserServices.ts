@@ -5,6 +5,7 @@ import { files } from './files';
 import { HtmlPreview } from './HtmlPreview';
 import { documentPicker, logoPicker } from './pickers';
 import { printer } from './printer';
+import { readAssetBase64 } from './readAssetBase64';
 import { sharing } from './sharing';
 
 function doNothing() {}
@@ -19,6 +20,7 @@ export function createBrowserServices(): Services {
   return {
     ...createDeviceServices(),
     getRegion,
+    readAssetBase64,
     files,
     haptics: { playKeyPress: doNothing, playStep: doNothing, playStatus: doNothing },
     keepAwake: { activate: doNothing, deactivate: doNothing },

@@ -18,12 +18,15 @@ export async function readBlob(uri: string): Promise<Blob | null> {
   return response ? response.blob() : null;
 }
 
+export async function encodeBase64(blob: Blob): Promise<string> {
+  const bytes = new Uint8Array(await blob.arrayBuffer());
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
 export const files: FileStore = {
   async readBase64(path) {
     const blob = await readBlob(getUri(path));
-    if (!blob) return null;
-    const bytes = new Uint8Array(await blob.arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return blob && encodeBase64(blob);
   },
   async writeBase64(path, base64) {
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

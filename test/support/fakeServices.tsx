@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
 import type { KeyValueStore } from '@/lib/storage/types';
@@ -43,7 +44,9 @@ function createFakeBrightness() {
 }
 
 /** Tests read the HTML from the `html` prop of the labelled element. */
-function FakeHtmlPreview(props: HtmlPreviewProps) {
+function FakeHtmlPreview({ onLoad, ...props }: HtmlPreviewProps) {
+  const reportLoad = useEffectEvent(() => onLoad?.());
+  useEffect(() => reportLoad(), [props.html]);
   return <View accessible {...props} />;
 }
 
@@ -63,6 +66,7 @@ function createDefaultServices() {
     getRegion: () => ({ regionCode: 'US', isMetric: false }),
     hideSplashScreen: jest.fn(),
     openDatabase: jest.fn(async () => connection),
+    readAssetBase64: jest.fn(async (_moduleId: number) => btoa('asset')),
     keyValueStore: createMemoryKeyValueStore(),
     files,
     haptics: { playKeyPress: jest.fn(), playStep: jest.fn(), playStatus: jest.fn() },

@@ -11,6 +11,7 @@ import { HtmlPreview } from './HtmlPreview';
 import { keepAwake } from './keepAwake';
 import { logoPicker } from './logoPicker';
 import { printer } from './printer';
+import { readAssetBase64 } from './readAssetBase64';
 import { getRegion } from './region';
 import { sharing } from './sharing';
 import { hideSplashScreen } from './splashScreen';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     getRegion,
     hideSplashScreen,
     openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    readAssetBase64,
     keyValueStore: AsyncStorage,
     files,
     haptics,

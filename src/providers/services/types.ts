@@ -68,6 +68,8 @@ export interface Sharing {
 export interface HtmlPreviewProps {
   html: string;
   accessibilityLabel: string;
+  /** Called each time that `html` has loaded. */
+  onLoad?: () => void;
 }
 
 export interface SystemBarsProps {
@@ -83,6 +85,8 @@ export interface Services {
   getRegion(): Region;
   hideSplashScreen(): void;
   openDatabase(): Promise<SqlConnection>;
+  /** `moduleId` is the value of an imported asset file. */
+  readAssetBase64(moduleId: number): Promise<string>;
   keyValueStore: KeyValueStore;
   files: FileStore;
   haptics: Haptics;

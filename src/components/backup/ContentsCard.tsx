@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/metrics';
+
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Figure } from '../ui/Figure';
+import { Text } from '../ui/Text';
+
+interface ContentsCardProps {
+  label: string;
+  headline: string;
+  counts: { projectCount: number; sectionCount: number; styleCount: number; ruleCount: number };
+  countsLabel: string;
+}
+
+/** A backup's date over the size of a job book. */
+export function ContentsCard({ label, headline, counts, countsLabel }: ContentsCardProps) {
+  return (
+    <Card variant="result" style={styles.card}>
+      <View accessible>
+        <Text variant="label" color="cardMutedText">
+          {label}
+        </Text>
+        <Text variant="figureLarge" color="cardAccent">
+          {headline}
+        </Text>
+      </View>
+      <Divider color="cardBorder" />
+      <View>
+        <Text variant="label" color="cardMutedText">
+          {countsLabel}
+        </Text>
+        <View style={styles.figures}>
+          <Figure label="Projects" value={String(counts.projectCount)} />
+          <Figure label="Sections" value={String(counts.sectionCount)} />
+          <Figure label="Styles" value={String(counts.styleCount)} />
+          <Figure label="Rules" value={String(counts.ruleCount)} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,40 @@
+import { useContentSize } from '@/hooks/useContentSize';
+import type { SavedSection } from '@/lib/jobs/types';
+import { formatCount } from '@/lib/messages/formatCount';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { StatusBadge } from '../ui/StatusBadge';
+
+interface SectionCheckRowProps {
+  section: SavedSection;
+  isSelected: boolean;
+  onToggle: (id: string) => void;
+}
+
+export function SectionCheckRow({ section, isSelected, onToggle }: SectionCheckRowProps) {
+  const { isCompact } = useContentSize();
+  const { status, balusterCount } = section.snapshot;
+  const count = status === 'invalid' ? 'No layout' : formatCount(balusterCount, 'baluster');
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        title={section.label}
+        detail={section.quantity > 1 ? `${count} ×\u00A0${section.quantity}` : count}
+        leading={
+          <Icon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            size={26}
+            color={isSelected ? 'text' : 'mutedText'}
+          />
+        }
+        trailing={isCompact && status === 'pass' ? null : <StatusBadge status={status} />}
+        onPress={() => onToggle(section.id)}
+      />
+    </Card>
+  );
+}
