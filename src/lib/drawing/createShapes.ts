@@ -23,7 +23,7 @@ export function createStroke(paint: Paint, width: number, paths: string[]): Shap
 }
 
 /** SVG collapses repeated spaces, and a single one lets `1 1/2"` read as `11/2"`. */
-function widenMixedNumbers(text: string): string {
+function typesetLengths(text: string): string {
   return text.replace(/(\d)\s(?=\d+\/\d)/g, '$1\u00A0\u00A0');
 }
 
@@ -41,7 +41,7 @@ export function createLabel(
 ): Shape {
   return {
     kind: 'text',
-    text: widenMixedNumbers(text),
+    text: typesetLengths(text),
     x: roundCoordinate(x),
     y: roundCoordinate(y),
     size: roundCoordinate(style.size),

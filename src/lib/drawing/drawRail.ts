@@ -23,7 +23,8 @@ function traceFailingOpenings(model: RailModel, fit: RailFit, transform: Transfo
 
 function traceFrame(run: number, fit: RailFit, transform: Transform, stair: Stair | null) {
   const { postWidth, postOverhang, railHeight, railThickness } = fit;
-  const overlap = postWidth / 4;
+  // Rails run into the posts, so that no seam shows between them.
+  const overlap = 0.5;
   const rails = [0, railHeight - railThickness].map((bottom) =>
     traceBox(transform, {
       left: -overlap,

@@ -43,7 +43,7 @@ export function drawStair(stair: Stair): Shape[] {
 
   const profile: Point[] = [[originX + nosing, floorY]];
   const boards: string[] = [];
-  const boardThickness = clampValue(rise * 0.14, 1.2, 5);
+  const boardThickness = Math.min(clampValue(rise * 0.14, 1.2, 5), floorY - originY);
   for (let index = 0; index < treadCount; index += 1) {
     const nosingX = originX + index * tread;
     const y = originY - index * rise;

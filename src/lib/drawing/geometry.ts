@@ -11,6 +11,15 @@ export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
+const HUNDREDTHS = Array.from({ length: 100 }, (_, index) => `${index / 100}`.slice(1));
+
+/** Rounds as roundCoordinate does. Converts only integers to text, which is much faster. */
+export function formatCoordinate(value: number): string {
+  const hundredths = Math.round(value * 100);
+  const magnitude = Math.abs(hundredths);
+  return `${hundredths < 0 ? '-' : ''}${Math.floor(magnitude / 100)}${HUNDREDTHS[magnitude % 100]}`;
+}
+
 export function convertToRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }

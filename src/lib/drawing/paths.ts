@@ -1,4 +1,4 @@
-import { createShear, roundCoordinate, type Point, type Transform } from './geometry';
+import { createShear, formatCoordinate, type Point, type Transform } from './geometry';
 
 /** In local coordinates, so `top` is greater than `bottom`. */
 export interface Box {
@@ -8,12 +8,18 @@ export interface Box {
   top: number;
 }
 
-function formatPoint([x, y]: Point): string {
-  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+function formatPoint(point: Point): string {
+  return `${formatCoordinate(point[0])} ${formatCoordinate(point[1])}`;
+}
+
+function joinPoints(points: Point[]): string {
+  let path = '';
+  for (const point of points) path += (path === '' ? 'M' : 'L') + formatPoint(point);
+  return path;
 }
 
 export function traceLine(...points: Point[]): string {
-  return `M${points.map(formatPoint).join('L')}`;
+  return joinPoints(points);
 }
 
 /**
@@ -21,7 +27,7 @@ export function traceLine(...points: Point[]): string {
  * the overlap of two opposite windings is a hole.
  */
 export function tracePolygon(points: Point[]): string {
-  return `${traceLine(...points)}Z`;
+  return `${joinPoints(points)}Z`;
 }
 
 export function traceBox(transform: Transform, box: Box, cornerRadius = 0): string {

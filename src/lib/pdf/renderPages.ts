@@ -51,7 +51,8 @@ export function renderPages(chapters: Chapter[], header: Fragment, pageSize: Pag
   });
 
   return pages.map((page, index) => {
-    const body = page.map(({ block, y }) => renderAt(0, y, block.render(firstPageNumbers)));
+    let body = '';
+    for (const { block, y } of page) body += renderAt(0, y, block.render(firstPageNumbers));
     const footer =
       renderRule(-FOOTER_PADDING, width) +
       disclaimer +
@@ -61,7 +62,7 @@ export function renderPages(chapters: Chapter[], header: Fragment, pageSize: Pag
       });
     const content =
       renderAt(MARGIN_X, MARGIN_TOP, header.svg) +
-      renderAt(MARGIN_X, bodyY, body.join('')) +
+      renderAt(MARGIN_X, bodyY, body) +
       renderAt(MARGIN_X, footerY, footer);
     return `<section class="page">${renderScalableSvg(pageSize.widthPt, height, content)}</section>`;
   });

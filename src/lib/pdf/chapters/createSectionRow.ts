@@ -83,15 +83,16 @@ export function createSectionRow(entry: PacketSection, context: ChapterContext):
   const svg =
     renderAt(0, getCenteredY(TILE.height), renderTile(entry, context)) +
     renderAt(TEXT_X, getCenteredY(text.height), text.svg) +
-    renderAt(badgeX, getCenteredY(BADGE_HEIGHT), renderBadge(entry.status)) +
     renderRule(height, width);
 
+  const badge = renderAt(badgeX, getCenteredY(BADGE_HEIGHT), renderBadge(entry.status));
   const pageStyle = { ...TEXT.detail, align: 'end' } as const;
   const pageY = getCenteredY(getLineHeight(pageStyle));
   return {
     height,
     render: (firstPageNumbers) =>
       svg +
-      renderLine(`Page ${firstPageNumbers.get(entry.chapterId)}`, badgeX - 12, pageY, pageStyle),
+      renderLine(`Page ${firstPageNumbers.get(entry.chapterId)}`, badgeX - 12, pageY, pageStyle) +
+      badge,
   };
 }

@@ -1,4 +1,4 @@
-import { roundCoordinate } from '../../drawing/geometry';
+import { formatCoordinate } from '../../drawing/geometry';
 import { escapeMarkup } from './escapeMarkup';
 import { COLORS } from './printColors';
 
@@ -10,13 +10,14 @@ export function renderElement(name: string, attributes: Attributes, content = ''
   for (const key in attributes) {
     const value = attributes[key];
     if (value === undefined) continue;
-    markup += ` ${key}="${typeof value === 'number' ? roundCoordinate(value) : escapeMarkup(value)}"`;
+    markup += ` ${key}="${typeof value === 'number' ? formatCoordinate(value) : escapeMarkup(value)}"`;
   }
   return `${markup}>${content}</${name}>`;
 }
 
 export function renderAt(x: number, y: number, content: string): string {
-  return `<g transform="translate(${roundCoordinate(x)} ${roundCoordinate(y)})">${content}</g>`;
+  if (content === '' || (x === 0 && y === 0)) return content;
+  return `<g transform="translate(${formatCoordinate(x)} ${formatCoordinate(y)})">${content}</g>`;
 }
 
 export function renderPanel(

@@ -8,5 +8,6 @@ const ENTITIES: Record<string, string> = {
 
 /** The result is safe as element content and inside a quoted attribute. */
 export function escapeMarkup(text: string): string {
+  if (!/[&<>"']/.test(text)) return text;
   return text.replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
 }

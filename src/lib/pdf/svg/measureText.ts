@@ -37,10 +37,11 @@ const WIDEST_EM = 1.35;
 
 /** A flag, or a character with its accents, skin tone and joined emoji. */
 const GRAPHEME = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\u200D.|\p{M}|[\u{1F3FB}-\u{1F3FF}])*/gsu;
-const PRINTABLE_ASCII = /^[ -~]*$/;
+/** Text in which each code unit is a grapheme. Nearly all of a packet is, so it has fast paths. */
+export const PRINTABLE_LATIN = /^[ -~\u00A0-\u00FF]*$/;
 
 export function splitGraphemes(text: string): string[] {
-  return PRINTABLE_ASCII.test(text) ? text.split('') : (text.match(GRAPHEME) ?? []);
+  return text.match(GRAPHEME) ?? [];
 }
 
 function getGraphemeWidthEm(grapheme: string): number {
@@ -54,9 +55,19 @@ function getGraphemeWidthEm(grapheme: string): number {
   return WIDEST_EM * grapheme.split('\u200D').length;
 }
 
+const LATIN_WIDTHS_EM = Array.from({ length: 256 }, (_, code) =>
+  getGraphemeWidthEm(String.fromCharCode(code)),
+);
+
 /** Errs on the wide side, since the font that will draw the text is not known. */
 export function estimateTextWidth(text: string, font: Font): number {
   let widthEm = 0;
-  for (const grapheme of splitGraphemes(text)) widthEm += getGraphemeWidthEm(grapheme);
+  if (PRINTABLE_LATIN.test(text)) {
+    for (let index = 0; index < text.length; index += 1) {
+      widthEm += LATIN_WIDTHS_EM[text.charCodeAt(index)] ?? WIDEST_EM;
+    }
+  } else {
+    for (const grapheme of splitGraphemes(text)) widthEm += getGraphemeWidthEm(grapheme);
+  }
   return widthEm * font.size * (font.isBold ? BOLD_WIDTH_RATIO : 1);
 }

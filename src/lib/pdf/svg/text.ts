@@ -1,3 +1,4 @@
+import { formatCoordinate } from '../../drawing/geometry';
 import { splitFractions } from '../../length/splitFractions';
 import { renderAt, renderElement } from './elements';
 import { escapeMarkup } from './escapeMarkup';
@@ -54,24 +55,23 @@ function renderContent(text: string, style: TextStyle): string {
 
 /** `x` is the left edge of the text, or its right edge when it is aligned to the end. */
 export function renderLine(text: string, x: number, top: number, style: TextStyle): string {
-  const attributes = {
-    x,
-    y: top + getLineHeight(style) / 2 + style.size * 0.35,
-    'font-size': style.size,
-    fill: style.color,
-    'text-anchor': style.align,
-    class: style.isDisplay ? 'display' : style.isBold ? 'bold' : undefined,
-  };
-  return renderElement('text', attributes, renderContent(text, style));
+  const y = top + getLineHeight(style) / 2 + style.size * 0.35;
+  // A packet has thousands of lines, so this avoids the general path of renderElement.
+  let tag = `<text x="${formatCoordinate(x)}" y="${formatCoordinate(y)}" font-size="${formatCoordinate(style.size)}"`;
+  if (style.color) tag += ` fill="${style.color}"`;
+  if (style.align) tag += ` text-anchor="${style.align}"`;
+  if (style.isBold) tag += style.isDisplay ? ' class="display"' : ' class="bold"';
+  return `${tag}>${renderContent(text, style)}</text>`;
 }
 
 export function layoutLines(lines: string[], style: TextStyle, width: number): Fragment {
   const lineHeight = getLineHeight(style);
   const x = style.align === 'end' ? width : 0;
-  return {
-    height: lines.length * lineHeight,
-    svg: lines.map((line, index) => renderLine(line, x, index * lineHeight, style)).join(''),
-  };
+  const svg = lines.reduce(
+    (markup, line, index) => markup + renderLine(line, x, index * lineHeight, style),
+    '',
+  );
+  return { height: lines.length * lineHeight, svg };
 }
 
 /** Wraps `text` to `width` as one paragraph; its line breaks become spaces. */
@@ -92,7 +92,7 @@ export function stackFragments(fragments: Fragment[]): Fragment {
   let height = 0;
   let svg = '';
   for (const fragment of fragments) {
-    svg += height === 0 ? fragment.svg : renderAt(0, height, fragment.svg);
+    svg += renderAt(0, height, fragment.svg);
     height += fragment.height;
   }
   return { height, svg };

@@ -1,9 +1,10 @@
-import { estimateTextWidth, splitGraphemes, type Font } from './measureText';
+import { estimateTextWidth, PRINTABLE_LATIN, splitGraphemes, type Font } from './measureText';
 
 /** A run of non-spaces with its trailing spaces. `1 1/2"` and `95 mm` count as one word. */
 const WORD = /(?:\d (?=\d+\/\d|mm\b)|[^ ])+ *| +/g;
 
 function normalizeWhitespace(text: string): string {
+  if (PRINTABLE_LATIN.test(text)) return text.trim();
   return text
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/[^\P{Cc}\n]/gu, ' ')
@@ -42,5 +43,6 @@ function wrapParagraph(paragraph: string, font: Font, maxWidth: number): string[
 export function wrapText(text: string, font: Font, maxWidth: number): string[] {
   const normalizedText = normalizeWhitespace(text);
   if (normalizedText === '') return [];
+  if (!normalizedText.includes('\n')) return wrapParagraph(normalizedText, font, maxWidth);
   return normalizedText.split('\n').flatMap((line) => wrapParagraph(line, font, maxWidth));
 }
