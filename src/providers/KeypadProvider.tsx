@@ -25,12 +25,16 @@ interface KeypadState {
   closeKeypad: () => void;
 }
 
-function createKeypadStore(): StoreApi<KeypadState> {
+function createKeypadStore(initialName: string | null): StoreApi<KeypadState> {
   return createStore<KeypadState>((set, get) => ({
-    activeName: null,
+    activeName: initialName,
     isTextSelected: false,
     target: null,
-    activateField: (name) => set({ activeName: name, isTextSelected: true }),
+    activateField: (name) => {
+      // Copying the target scrolls a field that is already active back into view.
+      const { target } = get();
+      set({ activeName: name, isTextSelected: true, target: target && { ...target } });
+    },
     activateNextField: () => {
       const { target, activateField, closeKeypad } = get();
       if (target?.nextName) activateField(target.nextName);
@@ -46,7 +50,10 @@ const [KeypadContext, useKeypadStore] =
 export { useKeypadStore };
 
 /** Mounted by each `Screen`, so field names only need to be unique within a screen. */
-export function KeypadProvider({ children }: PropsWithChildren) {
-  const [store] = useState(createKeypadStore);
+export function KeypadProvider({
+  initialName,
+  children,
+}: PropsWithChildren<{ initialName?: string }>) {
+  const [store] = useState(() => createKeypadStore(initialName ?? null));
   return <KeypadContext value={store}>{children}</KeypadContext>;
 }

@@ -25,13 +25,15 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Shown in the bar above the keypad. */
   keypadSummary?: ReactNode;
+  /** The name of the keypad field that is active when the screen opens. */
+  initialField?: string;
   /** False when the children scroll themselves; they then get no gutters either. */
   isScrollable?: boolean;
 }
 
 export function Screen(props: PropsWithChildren<ScreenProps>) {
   return (
-    <KeypadProvider>
+    <KeypadProvider initialName={props.initialField}>
       <ScreenLayout {...props} />
     </KeypadProvider>
   );
