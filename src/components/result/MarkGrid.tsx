@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface MarkGridProps {
-  marks: MarkDescription[];
+  marks: Pick<MarkDescription, 'text' | 'detail'>[];
   /** Must keep its identity between renders, or every cell renders again. */
   onPressMark?: (index: number) => void;
 }

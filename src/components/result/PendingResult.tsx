@@ -33,11 +33,7 @@ export function PendingResult({ kind, evaluation, stepper, countFooter }: Pendin
   return (
     <>
       <ResultHeadline
-        badge={
-          <View style={styles.badge}>
-            <Icon name={isInvalid ? 'alert-circle' : 'arrow-down'} size={21} color="cardAccent" />
-          </View>
-        }
+        badge={<PendingBadge isInvalid={isInvalid} />}
         title={describePending(evaluation)}
         detail={detail}
       />
@@ -47,6 +43,15 @@ export function PendingResult({ kind, evaluation, stepper, countFooter }: Pendin
       <FigureRow count={stepper} figures={labels.map((label) => ({ label, value: '–' }))} />
       {countFooter}
     </>
+  );
+}
+
+/** Stands where the status badge will be. */
+export function PendingBadge({ isInvalid }: { isInvalid: boolean }) {
+  return (
+    <View style={useStyles().badge}>
+      <Icon name={isInvalid ? 'alert-circle' : 'arrow-down'} size={21} color="cardAccent" />
+    </View>
   );
 }
 

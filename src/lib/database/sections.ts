@@ -76,12 +76,18 @@ export function moveSection(
   id: string,
   projectId: string,
 ): Promise<SavedSection> {
+  return database.write((transaction) => transferSection(transaction, id, projectId));
+}
+
+/** The result's `projectId` identifies the created project. */
+export function moveSectionToNewProject(
+  database: Database,
+  id: string,
+  projectFields: ProjectFields,
+): Promise<SavedSection> {
   return database.write(async (transaction) => {
-    const section = await requireSection(transaction, id);
-    if (section.projectId === projectId) return section;
-    const sortOrder = await requireSectionSlot(transaction, projectId);
-    await removeSection(transaction, section);
-    return saveSection(transaction, { ...section, projectId, sortOrder }, { allowInvalid: true });
+    const project = await insertProject(transaction, parseInput(projectSchema, projectFields));
+    return transferSection(transaction, id, project.id);
   });
 }
 
@@ -98,6 +104,14 @@ async function appendSection(transaction: Transaction, projectId: string, fields
   const id = transaction.createId();
   const section = { ...parseInput(sectionSchema, fields), id, projectId, sortOrder };
   return saveSection(transaction, section, { allowInvalid: false });
+}
+
+async function transferSection(transaction: Transaction, id: string, projectId: string) {
+  const section = await requireSection(transaction, id);
+  if (section.projectId === projectId) return section;
+  const sortOrder = await requireSectionSlot(transaction, projectId);
+  await removeSection(transaction, section);
+  return saveSection(transaction, { ...section, projectId, sortOrder }, { allowInvalid: true });
 }
 
 async function saveSection(

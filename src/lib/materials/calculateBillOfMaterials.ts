@@ -1,5 +1,6 @@
 import { evaluateSpec } from '../catalog/evaluateSpec';
 import type { Catalog, EvaluatedLayout } from '../catalog/types';
+import { getPostCount } from '../jobs/getPostCount';
 import type { SectionFields } from '../jobs/types';
 import { listPieces } from './calculateCutList';
 import type { BalusterGroup, BalusterRow, BillOfMaterials, PostRow, RailRow } from './types';
@@ -66,7 +67,7 @@ function listRails({ section, layout: { result } }: EvaluatedSection): RailRow[]
 }
 
 function countPosts({ section }: EvaluatedSection): PostRow {
-  return { widthMm: section.inputs.postWidthMm, count: section.postCount ?? section.quantity + 1 };
+  return { widthMm: section.inputs.postWidthMm, count: getPostCount(section) };
 }
 
 function addSpares(group: BalusterGroup): BalusterRow {

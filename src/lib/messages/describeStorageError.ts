@@ -10,6 +10,8 @@ export const RECORD_NOUNS: Record<RecordType, string> = {
   rule: 'code rule',
 };
 
+export const SECTION_LIMIT_MESSAGE = `A project holds up to ${LIMITS.sectionsPerProject} sections. Start another project for the rest.`;
+
 const NEWER_DATABASE_MESSAGE =
   'Your job book was saved by a newer version of Evenrail. Update the app to open it. Nothing has been changed.';
 
@@ -51,7 +53,7 @@ function describeFailure(failure: StorageFailure): string {
     case 'inUse':
       return `This ${RECORD_NOUNS[failure.recordType]} is used by ${formatCount(failure.sectionCount, 'section')}, so it cannot be deleted.`;
     case 'sectionLimit':
-      return `A project holds up to ${LIMITS.sectionsPerProject} sections. Start another project for the rest.`;
+      return SECTION_LIMIT_MESSAGE;
     case 'staleOrder':
       return 'The sections changed while you were reordering them. Try again.';
   }

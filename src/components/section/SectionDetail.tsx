@@ -1,0 +1,72 @@
+import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useCatalog } from '@/hooks/useCatalog';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useProject } from '@/hooks/useProject';
+import { useSectionMenu } from '@/hooks/useSectionMenu';
+import { evaluateSpec } from '@/lib/catalog/evaluateSpec';
+import type { SavedSection } from '@/lib/jobs/types';
+
+import { LayoutAidNote } from '../result/LayoutAidNote';
+import { WorksiteButton } from '../shell/WorksiteButton';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { GroupTitle } from '../ui/ListGroup';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
+import { InvalidSectionCard } from './InvalidSectionCard';
+import { SectionResult } from './SectionResult';
+
+export function SectionDetail({ section }: { section: SavedSection }) {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const showSectionMenu = useSectionMenu();
+  const catalog = useCatalog();
+  const project = useProject(section.projectId).data;
+  const evaluation = useMemo(() => evaluateSpec(section, catalog), [section, catalog]);
+
+  const editSection = () =>
+    router.navigate({ pathname: '/edit/section', params: { sectionId: section.id } });
+
+  const header = (
+    <ScreenHeader exit="back">
+      <WorksiteButton />
+      <IconButton icon="create-outline" accessibilityLabel="Edit" onPress={editSection} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel="Section options"
+        onPress={() => showSectionMenu(section, { onDeleted: goBack })}
+      />
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen presentation="stack" header={header}>
+      <View>
+        <Text role="heading" variant="title">
+          {section.label}
+        </Text>
+        <Text variant="detail" color="mutedText">
+          {[project?.name, `Quantity ${section.quantity}`].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {evaluation.ok ? (
+        <SectionResult section={section} layout={evaluation.layout} />
+      ) : (
+        <InvalidSectionCard error={evaluation.error} onEdit={editSection} />
+      )}
+      {section.notes !== '' && (
+        <View>
+          <GroupTitle>Notes</GroupTitle>
+          <Card>
+            <Text selectable>{section.notes}</Text>
+          </Card>
+        </View>
+      )}
+      <LayoutAidNote />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/hooks/useSettings';
+import type { SplitForm } from '@/hooks/useSplitForm';
+import { buildSplitElevation } from '@/lib/drawing/buildSplitElevation';
+import type { RunSplit } from '@/lib/layout/splitRun';
+import { describeSplit } from '@/lib/messages/describeSplit';
+import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
+
+import { useCardContentWidth } from '../result/Elevation';
+import { Card } from '../ui/Card';
+import { DrawingView } from '../ui/DrawingView';
+import { Figure } from '../ui/Figure';
+import { BayHeadline } from './BayHeadline';
+
+/** Drawn until there is a result, so that the card keeps its height. */
+const ILLUSTRATED_SPLIT: RunSplit = {
+  bayCount: 3,
+  insideRunMm: 1500,
+  postCount: 4,
+  postMarksMm: [50, 1650, 3250, 4850],
+};
+const ILLUSTRATED_ANGLE_DEG = 33;
+
+export function SplitResultCard({ form }: { form: SplitForm }) {
+  const { evaluation } = form;
+  const isRake = form.draft.layout.kind === 'rake';
+  const format = useSettings();
+  const width = useCardContentWidth();
+  const result = evaluation.state === 'valid' ? evaluation : null;
+  const description = result && describeSplit(result.input, result.split, format);
+  const drawing = buildSplitElevation(result?.split ?? ILLUSTRATED_SPLIT, {
+    width,
+    format,
+    angleDeg: isRake ? (result?.input.rake?.angleDeg ?? ILLUSTRATED_ANGLE_DEG) : 0,
+    hasDimensions: result !== null,
+  });
+
+  return (
+    <Card variant="result" style={styles.card}>
+      <BayHeadline form={form} />
+      <View style={!result && styles.illustration}>
+        <DrawingView
+          drawing={drawing}
+          ground="card"
+          accessibilityLabel={description ? `Drawing of ${description.summary}` : undefined}
+        />
+      </View>
+      <View style={styles.figures}>
+        <Figure label="Bays" value={String(result?.split.bayCount ?? '–')} isAccented isCentered />
+        <Figure label="Inside run" value={description?.insideRun ?? '–'} isCentered />
+        <Figure label="Posts" value={String(result?.split.postCount ?? '–')} isCentered />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: BLOCK_GAP },
+  illustration: { opacity: 0.5 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,49 @@
+import { useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { evaluateDraft } from '@/lib/draft/evaluateDraft';
+import { evaluateSplitDraft, getSplitErrors } from '@/lib/draft/evaluateSplitDraft';
+import { createBayDraft, createSplitDraft, type SplitDraft } from '@/lib/draft/splitDraft';
+import { sectionDetailsSchema } from '@/lib/jobs/sectionSchema';
+import type { SectionFields } from '@/lib/jobs/types';
+
+import { useCatalog } from './useCatalog';
+import { type LayoutEditor, useLayoutEditor } from './useLayoutEditor';
+import { useSettings } from './useSettings';
+
+export type SplitForm = ReturnType<typeof useSplitForm>;
+
+/** The state of Split a long run, for a project that has `sections`. */
+export function useSplitForm(sections: SectionFields[]) {
+  const catalog = useCatalog();
+  const settings = useSettings();
+  const [initialDraft] = useState(() => createSplitDraft(sections, settings.defaultCodeRuleId));
+  const [draft, setDraft] = useState(initialDraft);
+  const [areEmptyFieldsErrors, setEmptyFieldsErrors] = useState(false);
+  const labelRef = useRef<Pick<TextInput, 'focus'>>(null);
+  const changeDraft = (changes: Partial<SplitDraft>) => setDraft({ ...draft, ...changes });
+
+  const { draft: layout, applyChanges } = useLayoutEditor(draft.layout, (nextLayout) =>
+    changeDraft({ layout: nextLayout }),
+  );
+  const evaluation = useMemo(() => evaluateSplitDraft(draft, settings), [draft, settings]);
+  const bayDraft = createBayDraft(layout, evaluation.state === 'valid' ? evaluation.split : null);
+  /** Its evaluation is that of one bay. */
+  const bayEditor: LayoutEditor = {
+    draft: layout,
+    evaluation: evaluateDraft(bayDraft, catalog, settings),
+    applyChanges,
+  };
+
+  return {
+    draft,
+    evaluation,
+    errors: getSplitErrors(evaluation, areEmptyFieldsErrors),
+    bayEditor,
+    labelRef,
+    labelError: sectionDetailsSchema.shape.label.safeParse(draft.label).error?.issues[0]?.message,
+    isEdited: draft !== initialDraft,
+    changeDraft,
+    flagEmptyFields: () => setEmptyFieldsErrors(true),
+  };
+}
