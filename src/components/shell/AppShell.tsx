@@ -8,6 +8,7 @@ import { AppDataProvider } from '@/providers/AppDataProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
+import { MarkingResume } from '../marking/MarkingResume';
 import { DisclaimerSheet } from './DisclaimerSheet';
 import { ErrorScreen } from './ErrorScreen';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
@@ -36,6 +37,7 @@ export function AppShell({ children }: PropsWithChildren) {
             {children}
             <DisclaimerSheet />
             <QuickCalcSync />
+            <MarkingResume />
           </RenderErrorBoundary>
         </AppDataProvider>
       )}

@@ -10,12 +10,12 @@ export function describeDeleteAll(counts: DataCounts): string {
     styleCount > 0 && formatCount(styleCount, 'custom style'),
     ruleCount > 0 && formatCount(ruleCount, 'custom code rule'),
     hasBranding && 'Your branding and logo',
-    'PDFs and backups kept in the app',
+    'PDFs and backup files',
     'Quick Calc and your settings',
   ].filter((item) => item !== false);
 
   return [
-    'This removes from this phone:',
+    'This removes from Evenrail:',
     ...items.map((item) => `•  ${item}`),
     '',
     'It cannot be undone. To keep your jobs, first save a backup outside the app.',

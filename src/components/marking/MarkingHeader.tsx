@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { useGoBack } from '@/hooks/useGoBack';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+export function MarkingHeader({ title, label }: { title: string; label: string }) {
+  const styles = useStyles();
+  const goBack = useGoBack();
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon="close" accessibilityLabel="Close" onPress={goBack} />
+      <View style={styles.text}>
+        <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1}>
+          {title}
+        </Text>
+        <Text variant="detailMedium" color="mutedText" align="center" numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ minTouchSize }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  // The margin balances the close button, so that the text is centered on the screen.
+  text: { flex: 1, marginRight: minTouchSize, paddingHorizontal: SPACING.xs },
+}));
