@@ -1,7 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { evaluateSpec } from '@/lib/catalog/evaluateSpec';
-import { describeMarks } from '@/lib/messages/describeMarks';
 import { DISCLAIMER } from '@/lib/messages/disclaimer';
 import { buildPacketHtml } from '@/lib/pdf/buildPacketHtml';
 import type { PacketOptions } from '@/lib/pdf/types';
@@ -9,27 +7,13 @@ import type { PacketOptions } from '@/lib/pdf/types';
 import { buildPacketOptions } from '../support/packetBuilders';
 import { findLayoutDefects } from './support/findLayoutDefects';
 import { FONT_FACES, PACKET_CASES } from './support/packetCases';
-import { readPdfPages } from './support/readPdfPages';
+import { listMarks, printPages } from './support/packetText';
 
 async function openPacket(page: Page, options: PacketOptions): Promise<number> {
   const { html, pageCount } = buildPacketHtml(options);
   await page.setContent(html);
   await page.evaluate(() => document.fonts.ready);
   return pageCount;
-}
-
-async function printPages(page: Page): Promise<string[]> {
-  const pages = await readPdfPages(await page.pdf({ preferCSSPageSize: true }));
-  return pages.map((text) => text.replace(/\s+/g, ' '));
-}
-
-/** Each mark with its number, as the grid prints it. */
-function listMarks({ sections, catalog, format }: PacketOptions): string[] {
-  return sections.flatMap((section) => {
-    const evaluation = evaluateSpec(section, catalog);
-    const marks = evaluation.ok ? describeMarks(evaluation.layout, format).marks : [];
-    return marks.map(({ text }, index) => `${index + 1} ${text}`);
-  });
 }
 
 for (const paperSize of ['letter', 'a4'] as const) {

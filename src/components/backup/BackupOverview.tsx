@@ -65,6 +65,6 @@ export function BackupOverview({ refusal, isReading, onChooseFile }: BackupOverv
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
-  button: { marginTop: SPACING.sm },
+  card: { gap: SPACING.sm },
+  button: { marginTop: SPACING.xs },
 });

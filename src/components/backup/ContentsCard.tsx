@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 interface ContentsCardProps {
   label: string;
   headline: string;
-  counts: { projectCount: number; sectionCount: number; styleCount: number; ruleCount: number };
+  counts: { projectCount: number; sectionCount: number };
   countsLabel: string;
 }
 
@@ -34,8 +34,6 @@ export function ContentsCard({ label, headline, counts, countsLabel }: ContentsC
         <View style={styles.figures}>
           <Figure label="Projects" value={String(counts.projectCount)} />
           <Figure label="Sections" value={String(counts.sectionCount)} />
-          <Figure label="Styles" value={String(counts.styleCount)} />
-          <Figure label="Rules" value={String(counts.ruleCount)} />
         </View>
       </View>
     </Card>
@@ -47,8 +45,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.lg,
+    columnGap: 2 * SPACING.xl,
     rowGap: SPACING.sm,
   },
 });

@@ -14,9 +14,12 @@ const ICONS: Record<RestoreChange['kind'], IconName> = {
 };
 
 export function RestoreChanges({ title, summary }: { title: string; summary: RestoreSummary }) {
+  const changes = describeRestoreChanges(summary);
+  if (changes.length === 0) return null;
+
   return (
     <ListGroup title={title}>
-      {describeRestoreChanges(summary).map(({ kind, ...text }) => (
+      {changes.map(({ kind, ...text }) => (
         <ListRow key={kind} accessible icon={ICONS[kind]} {...text} />
       ))}
     </ListGroup>

@@ -34,7 +34,7 @@ export function RestoreReview({
     );
   }
 
-  const { hasChanges, projects, sectionCount, styles, rules } = summary;
+  const { hasChanges, projects, sectionCount } = summary;
   const title = hasChanges ? 'Restore this backup?' : 'Nothing to add';
   const footer = hasChanges ? (
     <Button label="Restore" icon="download-outline" onPress={onRestore} />
@@ -52,19 +52,17 @@ export function RestoreReview({
         label="Backup made"
         headline={formatDate(new Date(summary.createdAt))}
         countsLabel={`In ${fileName}`}
-        counts={{
-          projectCount: projects.totalCount,
-          sectionCount,
-          styleCount: styles.totalCount,
-          ruleCount: rules.totalCount,
-        }}
+        counts={{ projectCount: projects.totalCount, sectionCount }}
       />
       <Notice tone="info">
         {hasChanges
           ? 'Nothing on this phone is deleted or overwritten.'
           : 'This backup has nothing that your phone is missing.'}
       </Notice>
-      {hasChanges && <RestoreChanges title="What will change" summary={summary} />}
+      <RestoreChanges
+        title={hasChanges ? 'What will change' : 'In this backup'}
+        summary={summary}
+      />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ export function BrandingTextFields({ control, setFocus }: BrandingTextFieldsProp
         control={control}
         name="companyName"
         label="Company name"
+        placeholder="As your clients know it"
         characterLimit={LIMITS.nameLength}
         autoCapitalize="words"
         autoCorrect={false}
@@ -29,7 +30,7 @@ export function BrandingTextFields({ control, setFocus }: BrandingTextFieldsProp
         control={control}
         name="licenseLine"
         label="License line"
-        placeholder="License number, or “Licensed and insured”"
+        placeholder="Your license number"
         characterLimit={LIMITS.nameLength}
         autoCorrect={false}
         returnKeyType="next"

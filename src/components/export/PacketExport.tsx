@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import { useExportChoices } from '@/hooks/useExportChoices';
 import { usePacketExport } from '@/hooks/usePacketExport';
 import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
@@ -23,13 +24,14 @@ export function PacketExport({ project, sections }: ProjectWithSections) {
   const [view, setView] = useState<'preview' | 'options'>('preview');
   const choices = useExportChoices(sections);
   const { pendingTask, sharePacket, printPacket } = usePacketExport(project, choices);
+  const { isCompact } = useContentSize();
   const hasSelection = choices.selectedSections.length > 0;
 
   const header = (
     <ScreenHeader title="Export PDF" exit="back">
       <Button
         label="Print"
-        icon="print-outline"
+        icon={isCompact ? undefined : 'print-outline'}
         variant="secondary"
         shape="pill"
         isBusy={pendingTask === 'print'}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import type { ExportChoices } from '@/hooks/useExportChoices';
 import { usePacketPreview } from '@/hooks/usePacket';
 import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
@@ -20,6 +21,7 @@ interface PacketPreviewProps extends ProjectWithSections {
 export function PacketPreview({ project, sections, choices }: PacketPreviewProps) {
   const { HtmlPreview } = useServices();
   const { paperSize } = useSettings();
+  const { isCompact } = useContentSize();
   const packet = usePacketPreview(project, choices);
 
   if (packet.isPending) return <LoadingState />;
@@ -37,9 +39,11 @@ export function PacketPreview({ project, sections, choices }: PacketPreviewProps
         <ProblemNotice sections={choices.selectedSections} />
         <View style={styles.caption}>
           <Text variant="detailStrong">{summary}</Text>
-          <Text variant="detail" color="mutedText">
-            Pinch to zoom
-          </Text>
+          {!isCompact && (
+            <Text variant="detail" color="mutedText">
+              Pinch to zoom
+            </Text>
+          )}
         </View>
       </View>
       <View style={styles.pages}>

@@ -24,8 +24,9 @@ text{white-space:pre;word-spacing:.05em;font-variant-ligatures:none;text-renderi
 .display{font-family:'Barlow Semi Condensed',${FALLBACK_FONTS};font-weight:600}
 .definitions{position:absolute;width:0;height:0}`;
 
+/** Without `swap`, a page printed before the font is decoded would have invisible text. */
 function renderFontFace({ family, weight, base64 }: FontFace): string {
-  return `@font-face{font-family:'${family}';font-weight:${weight};src:url(data:font/ttf;base64,${base64})}`;
+  return `@font-face{font-family:'${family}';font-weight:${weight};font-display:swap;src:url(data:font/ttf;base64,${base64})}`;
 }
 
 /** The result scales with the width of its container, and its text with it. */
