@@ -16,11 +16,14 @@ export function useScrollToKeypadField() {
 
   function scrollToField() {
     const field = keypadStore.getState().target?.getView();
-    if (!field || !contentRef.current) return;
+    // A field can be active before the first layout pass, which calls this again.
+    if (!field || !contentRef.current || viewport.current.height === 0) return;
 
     field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const minOffset = top + height + BLOCK_GAP - viewport.current.height;
-      const maxOffset = top - BLOCK_GAP;
+      // A negative margin centers a field that is taller than the viewport.
+      const margin = Math.min(BLOCK_GAP, (viewport.current.height - height) / 2);
+      const minOffset = top + height + margin - viewport.current.height;
+      const maxOffset = top - margin;
       const offset = Math.min(Math.max(viewport.current.offset, minOffset), maxOffset);
       if (offset === viewport.current.offset) return;
       scrollViewRef.current?.scrollTo({ y: offset, animated: false });
