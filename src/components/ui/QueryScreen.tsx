@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useGoBack } from '@/hooks/useGoBack';
@@ -26,10 +27,16 @@ export function QueryScreen<Data>({
   children,
 }: QueryScreenProps<Data>) {
   const goBack = useGoBack();
+  const isFocused = useIsFocused();
 
-  // A screen that deletes its own record keeps showing it while it closes.
+  // A screen that deletes its own record keeps showing it while it closes. A screen whose record
+  // is deleted by another screen shows the not-found state.
+  const [previousData, setPreviousData] = useState(query.data);
   const [lastData, setLastData] = useState(query.data);
-  if (query.data && query.data !== lastData) setLastData(query.data);
+  if (query.data !== previousData) {
+    setPreviousData(query.data);
+    if (query.data || !isFocused) setLastData(query.data);
+  }
   const data = query.data ?? lastData;
   if (data) return children(data);
 
