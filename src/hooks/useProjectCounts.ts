@@ -1,7 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { countProjects } from '@/lib/database/projectList';
-import type { ProjectFilter } from '@/lib/jobs/types';
 import { useDatabase } from '@/providers/DatabaseProvider';
 
 export interface ProjectCounts {
@@ -9,15 +8,15 @@ export interface ProjectCounts {
   archivedCount: number;
 }
 
-export function useProjectCounts(filter: Omit<ProjectFilter, 'isArchived'> = {}) {
+/** Counts the projects of one client, or of all clients without `clientName`. */
+export function useProjectCounts(clientName?: string) {
   const database = useDatabase();
   return useQuery({
-    queryKey: ['projectCounts', filter],
-    queryFn: () =>
-      database.read(async (reader): Promise<ProjectCounts> => ({
-        activeCount: await countProjects(reader, { ...filter, isArchived: false }),
-        archivedCount: await countProjects(reader, { ...filter, isArchived: true }),
+    queryKey: ['projectCounts', clientName],
+    queryFn: (): Promise<ProjectCounts> =>
+      database.read(async (reader) => ({
+        activeCount: await countProjects(reader, { clientName, isArchived: false }),
+        archivedCount: await countProjects(reader, { clientName, isArchived: true }),
       })),
-    placeholderData: keepPreviousData,
   });
 }

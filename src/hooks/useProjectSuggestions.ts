@@ -3,7 +3,11 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { listClientAddresses, listClientSuggestions } from '@/lib/database/clients';
 import { useDatabase } from '@/providers/DatabaseProvider';
 
-/** Earlier clients and this client's earlier addresses, without what is already typed. */
+function getVisibleSuggestions(suggestions: string[], typedText: string): string[] {
+  return suggestions.includes(typedText) ? [] : suggestions;
+}
+
+/** Earlier clients and this client's earlier addresses. Choosing one hides the rest. */
 export function useProjectSuggestions(clientName: string, siteAddress: string) {
   const database = useDatabase();
   const { data } = useQuery({
@@ -16,7 +20,7 @@ export function useProjectSuggestions(clientName: string, siteAddress: string) {
   });
 
   return {
-    clientNames: data?.clientNames.filter((name) => name !== clientName.trim()) ?? [],
-    siteAddresses: data?.siteAddresses.filter((address) => address !== siteAddress.trim()) ?? [],
+    clientNames: getVisibleSuggestions(data?.clientNames ?? [], clientName),
+    siteAddresses: getVisibleSuggestions(data?.siteAddresses ?? [], siteAddress),
   };
 }

@@ -1,7 +1,8 @@
 import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
-import { listProjects, type ProjectQuery } from '@/lib/database/projectList';
-import type { ProjectPage, ProjectSummary } from '@/lib/jobs/types';
+import { countProjects, listProjects, type ProjectQuery } from '@/lib/database/projectList';
+import type { SqlReader } from '@/lib/database/types';
+import type { ProjectSummary } from '@/lib/jobs/types';
 import { useDatabase } from '@/providers/DatabaseProvider';
 
 export type ProjectListOptions = Omit<ProjectQuery, 'offset'>;
@@ -10,12 +11,22 @@ export interface ProjectListData {
   projects: ProjectSummary[];
   /** The options that produced `projects`. They lag behind the requested ones during a read. */
   options: ProjectListOptions;
+  /** Search matches that `isArchived` excludes. 0 without a search. */
+  excludedMatchCount: number;
 }
 
-function joinPages({
-  pages,
-}: InfiniteData<ProjectPage & { options: ProjectListOptions }>): ProjectListData {
-  return { projects: pages.flatMap((page) => page.projects), options: pages[0]?.options ?? {} };
+async function readPage(reader: SqlReader, options: ProjectListOptions, offset: number) {
+  const page = await listProjects(reader, { ...options, offset });
+  const excludedMatchCount =
+    offset === 0 && options.searchText
+      ? await countProjects(reader, { ...options, isArchived: !options.isArchived })
+      : 0;
+  return { ...page, options, excludedMatchCount };
+}
+
+function joinPages({ pages }: InfiniteData<ProjectListData>): ProjectListData {
+  const { options = {}, excludedMatchCount = 0 } = pages[0] ?? {};
+  return { projects: pages.flatMap((page) => page.projects), options, excludedMatchCount };
 }
 
 /** Keeps the previous result while the next one loads, so that a search does not flicker. */
@@ -23,10 +34,7 @@ export function useProjects(options: ProjectListOptions = {}) {
   const database = useDatabase();
   const query = useInfiniteQuery({
     queryKey: ['projects', options],
-    queryFn: async ({ pageParam: offset }) => ({
-      ...(await listProjects(database, { ...options, offset })),
-      options,
-    }),
+    queryFn: ({ pageParam }) => database.read((reader) => readPage(reader, options, pageParam)),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import type { ProjectCounts } from '@/hooks/useProjectCounts';
 import { useProjects } from '@/hooks/useProjects';
 import type { ProjectSort } from '@/lib/jobs/types';
@@ -25,6 +26,7 @@ export function ProjectBrowser({
   sort,
   clientName,
 }: ProjectBrowserProps) {
+  const { isCompact } = useContentSize();
   const [typedText, setTypedText] = useState('');
   // A past client's list opens on the archive, since the active side would be empty.
   const [isArchived, setArchived] = useState(clientName !== undefined && activeCount === 0);
@@ -39,7 +41,9 @@ export function ProjectBrowser({
       <View style={styles.controls}>
         <SearchField
           accessibilityLabel="Search projects"
-          placeholder={clientName ? 'Search name or address' : 'Search name, client or address'}
+          placeholder={
+            isCompact || clientName ? 'Search projects' : 'Search name, client or address'
+          }
           value={typedText}
           onChangeText={setTypedText}
         />

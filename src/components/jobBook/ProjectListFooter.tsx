@@ -1,4 +1,3 @@
-import { useProjectCounts } from '@/hooks/useProjectCounts';
 import type { ProjectListData } from '@/hooks/useProjects';
 import { formatCount } from '@/lib/messages/formatCount';
 
@@ -17,8 +16,7 @@ export function ProjectListFooter({
   onChangeArchived,
   onClearSearch,
 }: ProjectListFooterProps) {
-  const { searchText = '', isArchived = false, clientName } = data.options;
-  const counts = useProjectCounts({ searchText, clientName }).data;
+  const { searchText = '', isArchived = false } = data.options;
   const isEmpty = data.projects.length === 0;
 
   if (searchText === '') {
@@ -34,11 +32,10 @@ export function ProjectListFooter({
   }
 
   const [shownState, otherState] = isArchived ? ['archived', 'active'] : ['active', 'archived'];
-  const otherCount = (isArchived ? counts?.activeCount : counts?.archivedCount) ?? 0;
+  const otherCount = data.excludedMatchCount;
   const otherMatchesButton = otherCount > 0 && (
     <Button
       label={`Show ${formatCount(otherCount, `${otherState} match`, `${otherState} matches`)}`}
-      icon={isArchived ? 'book-outline' : 'archive-outline'}
       variant="secondary"
       onPress={() => onChangeArchived(!isArchived)}
     />

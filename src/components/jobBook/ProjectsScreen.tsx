@@ -26,7 +26,7 @@ const ILLUSTRATION_WIDTH = 220;
 export function ProjectsScreen({ title, presentation, clientName }: ProjectsScreenProps) {
   const router = useRouter();
   const [sort, setSort] = useState<ProjectSort>('updated');
-  const query = useProjectCounts({ searchText: '', clientName });
+  const query = useProjectCounts(clientName);
   const counts = query.isSuccess ? query.data : null;
   const hasProjects = counts !== null && counts.activeCount + counts.archivedCount > 0;
 

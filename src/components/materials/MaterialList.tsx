@@ -13,12 +13,20 @@ import { Text } from '../ui/Text';
 import { BalusterOrderRow } from './BalusterOrderRow';
 import { TotalsFigures } from './TotalsFigures';
 
-export function MaterialList({ sections }: { sections: SectionFields[] }) {
+interface MaterialListProps {
+  projectName: string;
+  sections: SectionFields[];
+}
+
+export function MaterialList({ projectName, sections }: MaterialListProps) {
   const { bill, description } = useMaterials(sections);
 
   return (
     <>
-      <Card variant="result">
+      <Card variant="result" style={styles.totals}>
+        <Text variant="bodyStrong" color="cardText">
+          {projectName}
+        </Text>
         <TotalsFigures totals={description.totals} />
       </Card>
       {description.notices.map(({ tone, text }) => (
@@ -64,4 +72,7 @@ function QuantityGroup({ title, rows }: { title: string; rows: LabeledValue[] })
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  totals: { gap: SPACING.sm },
+  note: { paddingHorizontal: SPACING.xs },
+});

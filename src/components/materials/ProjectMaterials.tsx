@@ -2,7 +2,6 @@ import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
 
 import { ExportButton } from '../project/ExportButton';
 import { EmptyState } from '../ui/EmptyState';
-import { GroupTitle } from '../ui/ListGroup';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { MaterialList } from './MaterialList';
@@ -16,10 +15,7 @@ export function ProjectMaterials({ project, sections }: ProjectWithSections) {
       footer={hasSections && <ExportButton projectId={project.id} />}
     >
       {hasSections ? (
-        <>
-          <GroupTitle>{project.name}</GroupTitle>
-          <MaterialList sections={sections} />
-        </>
+        <MaterialList projectName={project.name} sections={sections} />
       ) : (
         <EmptyState
           icon="list-outline"

@@ -1,10 +1,25 @@
 import { useRouter } from 'expo-router';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '../ui/Button';
 
-export function ExportButton({ projectId }: { projectId: string }) {
+interface ExportButtonProps {
+  projectId: string;
+  isAbbreviated?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ExportButton({ projectId, isAbbreviated = false, style }: ExportButtonProps) {
   const router = useRouter();
-  const openExport = () =>
-    router.navigate({ pathname: '/projects/[projectId]/export', params: { projectId } });
-  return <Button label="Export PDF" icon="document-text-outline" onPress={openExport} />;
+  return (
+    <Button
+      label={isAbbreviated ? 'PDF' : 'Export PDF'}
+      accessibilityLabel="Export PDF"
+      icon="document-text-outline"
+      onPress={() =>
+        router.navigate({ pathname: '/projects/[projectId]/export', params: { projectId } })
+      }
+      style={style}
+    />
+  );
 }

@@ -8,13 +8,11 @@ import { StorageError } from '@/lib/database/errors';
 import { LIMITS } from '@/lib/jobs/limits';
 import { describeSaveError } from '@/lib/messages/describeStorageError';
 
-import { Button } from '../ui/Button';
-import { FieldRow } from '../ui/FieldRow';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { ExportButton } from './ExportButton';
 import { NoSectionsState } from './NoSectionsState';
+import { ProjectFooter } from './ProjectFooter';
 import { ProjectOverview } from './ProjectOverview';
 import { SectionList } from './SectionList';
 
@@ -61,12 +59,7 @@ export function ProjectDetail({ project, sections }: ProjectWithSections) {
       onUnarchive={() => actions.toggleArchived(target)}
     />
   );
-  const footer = (
-    <FieldRow>
-      <Button label="Add section" icon="add" variant="secondary" onPress={addSection} />
-      <ExportButton projectId={project.id} />
-    </FieldRow>
-  );
+  const footer = <ProjectFooter projectId={project.id} onAddSection={addSection} />;
 
   return sections.length === 0 ? (
     <Screen presentation="stack" header={header}>

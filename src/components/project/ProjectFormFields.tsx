@@ -50,7 +50,6 @@ export function ProjectFormFields({ form, isAutoFocused }: ProjectFormFieldsProp
         control={control}
         name="clientName"
         label="Client name"
-        placeholder="Optional"
         characterLimit={LIMITS.nameLength}
         {...PROPER_NAME_PROPS}
         {...getNextKeyProps('siteAddress')}
@@ -64,7 +63,6 @@ export function ProjectFormFields({ form, isAutoFocused }: ProjectFormFieldsProp
         control={control}
         name="siteAddress"
         label="Site address"
-        placeholder="Optional"
         characterLimit={LIMITS.addressLength}
         {...PROPER_NAME_PROPS}
         {...getNextKeyProps('notes')}
@@ -78,7 +76,7 @@ export function ProjectFormFields({ form, isAutoFocused }: ProjectFormFieldsProp
         control={control}
         name="notes"
         label="Notes"
-        placeholder="Access, finish, anything to remember"
+        placeholder="Such as “Park on the street”"
         characterLimit={LIMITS.notesLength}
         autoCapitalize="sentences"
         multiline

@@ -1,5 +1,9 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  type ReorderableListReorderEvent,
+  useReorderableDrag,
+} from 'react-native-reorderable-list';
 
 import { useSectionLayout } from '@/hooks/useSectionLayout';
 import { useSettings } from '@/hooks/useSettings';
@@ -18,7 +22,7 @@ interface ReorderRowProps {
   section: SavedSection;
   index: number;
   isLast: boolean;
-  onMove: (move: { from: number; to: number }) => void;
+  onMove: (event: ReorderableListReorderEvent) => void;
 }
 
 export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) {
@@ -32,13 +36,18 @@ export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) 
     activateDrag();
   }
 
+  // The handle starts a drag on touch, before the list can start to scroll.
+  const handleGesture = Gesture.Tap().onBegin(startDrag).runOnJS(true);
+
   // Screen readers use the two buttons, so neither drag target is an accessibility element.
   return (
     <Pressable accessible={false} tabIndex={-1} onLongPress={startDrag} style={styles.cell}>
       <Card isPadded={false} style={styles.row}>
-        <Pressable aria-hidden tabIndex={-1} onPressIn={startDrag} style={styles.handle}>
-          <Icon name="reorder-three" size={26} color="mutedText" />
-        </Pressable>
+        <GestureDetector gesture={handleGesture}>
+          <View testID="drag-handle" collapsable={false} style={styles.handle}>
+            <Icon name="reorder-three" size={26} color="mutedText" />
+          </View>
+        </GestureDetector>
         <View accessible style={styles.text}>
           <SectionTitle section={section} />
           {layout && (

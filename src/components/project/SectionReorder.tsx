@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   reorderItems,
   type ReorderableListReorderEvent,
@@ -24,6 +25,8 @@ export function SectionReorder({ project, sections }: ProjectWithSections) {
   const isEdited = orderedSections.some(({ id }, index) => id !== sections[index]?.id);
   const releaseGuard = useDiscardGuard(isEdited);
   const { runWrite, isPending } = useWrite(reorderSections, { isSingleUse: true });
+  // Leaves the left gutter to the iOS back gesture.
+  const [panGesture] = useState(() => Gesture.Pan().hitSlop({ left: -SPACING.lg }));
 
   function moveSection({ from, to }: ReorderableListReorderEvent) {
     setOrderedSections(reorderItems(orderedSections, from, to));
@@ -48,7 +51,7 @@ export function SectionReorder({ project, sections }: ProjectWithSections) {
       isScrollable={false}
     >
       <Text variant="detail" color="mutedText" style={styles.hint}>
-        Drag a handle or use the arrows. The PDF follows this order.
+        Drag a handle, or use the arrows.
       </Text>
       <ReorderableList
         data={orderedSections}
@@ -62,6 +65,7 @@ export function SectionReorder({ project, sections }: ProjectWithSections) {
           />
         )}
         onReorder={moveSection}
+        panGesture={panGesture}
         windowSize={5}
       />
     </Screen>
