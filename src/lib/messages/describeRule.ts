@@ -1,6 +1,8 @@
 import type { CodeRule } from '../catalog/types';
+import type { RuleFields } from '../jobs/types';
 import { formatLimit } from '../length/formatLength';
 import type { Units } from '../length/units';
+import type { LabeledValue } from './types';
 
 const SCOPE_SENTENCES: Record<CodeRule['appliesTo'], string> = {
   both: 'Applies to flat rails and stairs.',
@@ -8,10 +10,28 @@ const SCOPE_SENTENCES: Record<CodeRule['appliesTo'], string> = {
   rake: 'Applies to stairs only.',
 };
 
+const SCOPE_PHRASES: Record<CodeRule['appliesTo'], string> = {
+  both: 'on all rails',
+  flat: 'on flat rails',
+  rake: 'on stairs',
+};
+
 /** `IRC 2021 R312.1.3 · under 4"`. */
 export function describeRule(rule: CodeRule, units: Units): string {
   const limit = formatLimit(rule.maxOpeningMm, units);
   return rule.citation === '' ? `Under ${limit}` : `${rule.citation} · under ${limit}`;
+}
+
+/** `Openings under 4 3/8" on stairs`. */
+export function summarizeRule({ maxOpeningMm, appliesTo }: RuleFields, units: Units): string {
+  return `Openings under ${formatLimit(maxOpeningMm, units)} ${SCOPE_PHRASES[appliesTo]}`;
+}
+
+export function describeRuleFigures(rule: CodeRule, units: Units): LabeledValue[] {
+  const opening = { label: 'Opening limit', value: formatLimit(rule.maxOpeningMm, units) };
+  return rule.triangleLimitMm === null || rule.appliesTo === 'flat'
+    ? [opening]
+    : [opening, { label: 'Stair triangle limit', value: formatLimit(rule.triangleLimitMm, units) }];
 }
 
 /** One paragraph for each thing that the rule checks or notes. */

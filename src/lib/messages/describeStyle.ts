@@ -1,8 +1,10 @@
-import type { BalusterStyle, Material, Profile } from '../catalog/types';
+import type { Material, Profile } from '../catalog/types';
+import type { StyleFields } from '../jobs/types';
 import type { BalusterSize } from '../layout/inputs';
 import { formatExactLength } from '../length/formatLength';
 import { isBelow } from '../length/tolerance';
 import type { Units } from '../length/units';
+import type { LabeledValue } from './types';
 
 export const PROFILE_LABELS: Record<Profile, string> = {
   square: 'Square',
@@ -29,11 +31,26 @@ export function describeBaluster(
 }
 
 /** `Square · 1 1/2" × 1 1/2" · 36" long`, `Round · 1 1/4" to 5/8" · 36" long`. */
-export function describeStyle(style: BalusterStyle, units: Units): string {
+export function describeStyle(style: StyleFields, units: Units): string {
   const width = describeWidth(style, units);
   const hasDepth = style.profile !== 'round' && !isTapered(style);
   const size = hasDepth ? `${width} × ${formatExactLength(style.depthMm, units)}` : width;
-  return `${PROFILE_LABELS[style.profile]} · ${size} · ${formatExactLength(style.defaultLengthMm, units)} long`;
+  // Two metric sizes share one unit, which keeps a list row on one line.
+  const shortSize = size.replace(' mm ', ' ');
+  return `${PROFILE_LABELS[style.profile]} · ${shortSize} · ${formatExactLength(style.defaultLengthMm, units)} long`;
+}
+
+export function describeStyleFigures(style: StyleFields, units: Units): LabeledValue[] {
+  const createFigure = (label: string, lengthMm: number) => ({
+    label,
+    value: formatExactLength(lengthMm, units),
+  });
+  return [
+    createFigure('Width', style.widthMm),
+    ...(isTapered(style) ? [createFigure('Narrowest width', style.narrowestWidthMm)] : []),
+    createFigure('Depth', style.depthMm),
+    createFigure('Default length', style.defaultLengthMm),
+  ];
 }
 
 function describeWidth(size: BalusterSize, units: Units): string {

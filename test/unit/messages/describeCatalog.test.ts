@@ -8,6 +8,7 @@ const GUARD_RULE = findById(BUILT_IN_RULES, 'irc-guard');
 test.each([
   ['wood-square-1-1-2', 'imperial', 'Square · 1 1/2" × 1 1/2" · 36" long'],
   ['wood-pin-top-1-1-4', 'imperial', 'Round · 1 1/4" to 5/8" · 36" long'],
+  ['wood-square-32mm', 'metric', 'Square · 32 × 32 mm · 900 mm long'],
   ['steel-round-16mm', 'metric', 'Round · 16 mm · 1000 mm long'],
 ])('describeStyle describes %s', (id, units, expected) => {
   expect(describeStyle(findById(BUILT_IN_STYLES, id), units)).toBe(expected);
