@@ -66,7 +66,7 @@ export function ProjectChooserScreen({
           control={control}
           name="name"
           label="Project name"
-          placeholder="Back deck"
+          placeholder="Such as “Back deck”"
           hint="Add the client and the address later, from the project"
           characterLimit={LIMITS.nameLength}
           returnKeyType="done"

@@ -43,7 +43,7 @@ export function SaveToProject({ spec, layout }: { spec: LayoutSpec; layout: Eval
       <LayoutPreview layout={layout} />
       <LabelField
         ref={labelRef}
-        placeholder="Yard side"
+        placeholder="Such as “Yard side”"
         hint="Leave it empty for the next section number"
         value={label}
         error={parsedLabel.error?.issues[0]?.message}

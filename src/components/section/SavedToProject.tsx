@@ -37,7 +37,7 @@ export function SavedToProject({ section, projectName, layout }: SavedToProjectP
 
   return (
     <Screen presentation="modal" header={<ScreenHeader exit="close" />} footer={footer}>
-      <EmptyState icon="bookmark" title="Saved to your job book" message={message} />
+      <EmptyState icon="checkmark" title="Section saved" message={message} />
       <LayoutPreview layout={layout} />
     </Screen>
   );

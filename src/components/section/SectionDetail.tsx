@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
+import { useContentSize } from '@/hooks/useContentSize';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useProject } from '@/hooks/useProject';
 import { useSectionMenu } from '@/hooks/useSectionMenu';
@@ -25,6 +26,7 @@ export function SectionDetail({ section }: { section: SavedSection }) {
   const goBack = useGoBack();
   const showSectionMenu = useSectionMenu();
   const catalog = useCatalog();
+  const { isCompact } = useContentSize();
   const project = useProject(section.projectId).data;
   const evaluation = useMemo(() => evaluateSpec(section, catalog), [section, catalog]);
 
@@ -37,7 +39,7 @@ export function SectionDetail({ section }: { section: SavedSection }) {
       <IconButton icon="create-outline" accessibilityLabel="Edit" onPress={editSection} />
       <IconButton
         icon="ellipsis-horizontal"
-        accessibilityLabel="Section options"
+        accessibilityLabel="Section menu"
         onPress={() => showSectionMenu(section, { onDeleted: goBack })}
       />
     </ScreenHeader>
@@ -46,7 +48,7 @@ export function SectionDetail({ section }: { section: SavedSection }) {
   return (
     <Screen presentation="stack" header={header}>
       <View>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
           {section.label}
         </Text>
         <Text variant="detail" color="mutedText">

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsKeypadOpen } from '@/hooks/useIsKeypadOpen';
+import { useRetainedHeight } from '@/hooks/useRetainedHeight';
 import { useSettings } from '@/hooks/useSettings';
 import type { SplitForm } from '@/hooks/useSplitForm';
 import { buildSplitElevation } from '@/lib/drawing/buildSplitElevation';
 import type { RunSplit } from '@/lib/layout/splitRun';
 import { describeSplit } from '@/lib/messages/describeSplit';
+import { getFigureWidthEm } from '@/lib/theme/figureRuns';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
 import { useCardContentWidth } from '../result/Elevation';
@@ -12,6 +15,7 @@ import { Card } from '../ui/Card';
 import { DrawingView } from '../ui/DrawingView';
 import { Figure } from '../ui/Figure';
 import { BayHeadline } from './BayHeadline';
+import { BayWarnings } from './BayWarnings';
 
 /** Drawn until there is a result, so that the card keeps its height. */
 const ILLUSTRATED_SPLIT: RunSplit = {
@@ -24,9 +28,11 @@ const ILLUSTRATED_ANGLE_DEG = 33;
 
 export function SplitResultCard({ form }: { form: SplitForm }) {
   const { evaluation } = form;
+  const bay = form.bayEditor.evaluation;
   const isRake = form.draft.layout.kind === 'rake';
   const format = useSettings();
   const width = useCardContentWidth();
+  const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen());
   const result = evaluation.state === 'valid' ? evaluation : null;
   const description = result && describeSplit(result.input, result.split, format);
   const drawing = buildSplitElevation(result?.split ?? ILLUSTRATED_SPLIT, {
@@ -36,8 +42,16 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
     hasDimensions: result !== null,
   });
 
+  const figures = [
+    { label: 'Bays', value: String(result?.split.bayCount ?? '–') },
+    { label: 'Inside run', value: description?.insideRun ?? '–' },
+    { label: 'Posts', value: String(result?.split.postCount ?? '–') },
+  ];
+  const totalWidthEm = figures.reduce((sum, { value }) => sum + getFigureWidthEm(value), 0);
+  const maxFontSize = Math.floor((width - figures.length * SPACING.xl) / totalWidthEm);
+
   return (
-    <Card variant="result" style={styles.card}>
+    <Card variant="result" onLayout={onLayout} style={[styles.card, { minHeight }]}>
       <BayHeadline form={form} />
       <View style={!result && styles.illustration}>
         <DrawingView
@@ -47,10 +61,17 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
         />
       </View>
       <View style={styles.figures}>
-        <Figure label="Bays" value={String(result?.split.bayCount ?? '–')} isAccented isCentered />
-        <Figure label="Inside run" value={description?.insideRun ?? '–'} isCentered />
-        <Figure label="Posts" value={String(result?.split.postCount ?? '–')} isCentered />
+        {figures.map((figure, index) => (
+          <Figure
+            key={figure.label}
+            {...figure}
+            maxFontSize={maxFontSize}
+            isAccented={index === 0}
+            isCentered
+          />
+        ))}
       </View>
+      {bay.state === 'valid' && <BayWarnings layout={bay.layout} />}
     </Card>
   );
 }
@@ -60,7 +81,6 @@ const styles = StyleSheet.create({
   illustration: { opacity: 0.5 },
   figures: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-around',
     gap: SPACING.sm,
   },

@@ -16,6 +16,8 @@ const IMPERIAL: Graduations[] = [
   { numbered: 24, middle: 12, minor: 2 },
   { numbered: 48, middle: 12, minor: 6 },
   { numbered: 96, middle: 48, minor: 12 },
+  { numbered: 192, middle: 96, minor: 24 },
+  { numbered: 480, middle: 240, minor: 48 },
 ];
 
 const METRIC: Graduations[] = [
@@ -26,11 +28,13 @@ const METRIC: Graduations[] = [
   { numbered: 500, middle: 100, minor: 50 },
   { numbered: 1000, middle: 500, minor: 100 },
   { numbered: 2000, middle: 1000, minor: 200 },
+  { numbered: 5000, middle: 1000, minor: 500 },
+  { numbered: 10_000, middle: 5000, minor: 1000 },
 ];
 
 const COARSEST: Record<Units, Graduations> = {
-  imperial: { numbered: 192, middle: 96, minor: 24 },
-  metric: { numbered: 5000, middle: 1000, minor: 500 },
+  imperial: { numbered: 1200, middle: 600, minor: 120 },
+  metric: { numbered: 20_000, middle: 10_000, minor: 2000 },
 };
 
 export function getTapeUnitMm(units: Units): number {

@@ -8,6 +8,7 @@ import {
   duplicateSection,
   listSections,
   moveSection,
+  moveSectionToNewProject,
   readSection,
   updateSection,
 } from '@/lib/database/sections';
@@ -118,6 +119,18 @@ describe('order', () => {
     await moveSection(database, sections[0].id, project.id);
     expect(await listOrder()).toEqual(['0 B', '1 C']);
     expect(await listOrder(project.id)).toEqual(['0 D', '1 A']);
+  });
+
+  test('moves to a project that it creates', async () => {
+    const moved = await moveSectionToNewProject(database, sections[0].id, buildProject());
+    expect(await listOrder()).toEqual(['0 B', '1 C']);
+    expect(await listOrder(moved.projectId)).toEqual(['0 A']);
+  });
+
+  test('a failed move to a new project creates no project', async () => {
+    const move = moveSectionToNewProject(database, 'missing', buildProject());
+    await expect(move).rejects.toThrow('notFound');
+    expect(await countProjects(database)).toBe(1);
   });
 
   test('moving to the same project changes nothing', async () => {

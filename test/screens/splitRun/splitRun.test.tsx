@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+
+import { updateSettings } from '@/lib/database/settings';
+
+import { buildCustomChoice, buildFlatInputs } from '../../support/layoutBuilders';
+import { renderWithProject } from '../../support/renderWithProject';
+import { openStores } from '../../support/openStores';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  pressKeys,
+  selectOption,
+} from '../../support/userActions';
+
+async function openSplitRun(sectionOverrides = []) {
+  const stores = await openStores();
+  await updateSettings(stores.database, { units: 'metric' });
+  const getUrl = ({ projectId }) => `/edit/split-run?projectId=${projectId}`;
+  return renderWithProject(getUrl, sectionOverrides, stores);
+}
+
+async function enterRun(overallLength, postWidth, maxOpening) {
+  await enterText('Overall length', overallLength);
+  await enterText('Post width', postWidth);
+  await enterText('Longest opening', maxOpening);
+}
+
+describe('6230 mm with 40 mm posts and openings up to 1830 mm', () => {
+  test('is 4 bays of 1507.5 mm on 5 posts', async () => {
+    await openSplitRun();
+
+    await enterRun('6230', '40', '1830');
+
+    expect(screen.getByLabelText('Bays: 4')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Inside run: 1507.5 mm')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Posts: 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Mark 5: 6210 mm')).toBeOnTheScreen();
+  });
+
+  test('shows the count and status of its section before it is added', async () => {
+    await openSplitRun();
+
+    await enterRun('6230', '40', '1830');
+
+    expect(screen.getByText('11 balusters a bay, 44 in all')).toBeOnTheScreen();
+    expect(screen.getByText('PASS')).toBeOnTheScreen();
+  });
+
+  test('is added as one section, with the post marks in its notes', async () => {
+    const { readSections } = await openSplitRun();
+    await enterRun('6230', '40', '1830');
+
+    await pressControl('Add 4 bays to project');
+
+    expect(await readSections()).toMatchObject([
+      {
+        label: 'Section 1',
+        quantity: 4,
+        inputs: buildFlatInputs({ runLengthMm: 1507.5, postWidthMm: 40 }),
+        notes: expect.stringContaining('20 mm, 1568 mm, 3115 mm, 4663 mm, 6210 mm'),
+      },
+    ]);
+  });
+});
+
+test('takes the baluster and the rule of the previous section, but not its spacing', async () => {
+  const previous = { baluster: buildCustomChoice(20), codeRuleId: 'canada' };
+  const inputs = buildFlatInputs({ fixedOnCenterMm: 110, overrideCount: 16 });
+  const { readSections } = await openSplitRun([{ ...previous, inputs }]);
+  await enterRun('6230', '40', '1830');
+
+  await pressControl('Add 4 bays to project');
+
+  expect((await readSections())[1]).toMatchObject({
+    ...previous,
+    inputs: { fixedOnCenterMm: null, overrideCount: null },
+  });
+});
+
+test('a rake measured level is added with its run along the slope', async () => {
+  const { readSections } = await openSplitRun();
+  await enterRun('4100', '100', '1800');
+  await selectOption('Stair rake');
+  await selectOption('Measured level');
+  await enterText('Rise', '180');
+  await enterText('Tread', '240');
+
+  await pressControl('Add 3 bays to project');
+
+  // On a 3-4-5 slope, 4000 mm between the end centers is 5000 mm, and a post covers 125 mm.
+  const [{ inputs }] = await readSections();
+  expect(inputs).toMatchObject({
+    kind: 'rake',
+    runAxis: 'slope',
+    runLengthMm: expect.closeTo(5000 / 3 - 125),
+    slope: { riseMm: 180, treadMm: 240 },
+  });
+});
+
+test('a rake warns that its stair triangle is not checked', async () => {
+  await openSplitRun();
+  await enterRun('4100', '100', '1800');
+
+  await selectOption('Stair rake');
+  await enterText('Angle', '35');
+
+  expect(screen.getByText(/Stair triangle not checked/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Longest opening', ['100 m', '40', '900'], 'Over 99 bays. Allow a longer opening'],
+  ['Overall length', ['101 m', '40', '1830'], 'Enter 100 m or less'],
+  ['Longest opening', ['6230', '40', ''], 'Enter the longest opening'],
+])('refuses %s of %j and opens the keypad on it', async (label, texts, message) => {
+  const { readSections } = await openSplitRun();
+  await enterRun(texts[0], texts[1], texts[2]);
+
+  await pressControl('Add to project');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(await readSections()).toEqual([]);
+  await pressKeys('9');
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('9');
+});
+
+test('bays narrower than the baluster are not added', async () => {
+  const { readSections } = await openSplitRun();
+  await enterRun('180', '40', '30');
+
+  await pressControl('Add 2 bays to project');
+
+  expect(screen.getByRole('heading', { name: /No baluster layout/ })).toBeOnTheScreen();
+  expect(await readSections()).toEqual([]);
+});
+
+test('closing an edited split asks first', async () => {
+  await openSplitRun();
+  await enterText('Overall length', '6230');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
