@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type KeypadFieldOptions, useKeypadField } from '@/hooks/useKeypadField';
-import { SPACING } from '@/lib/theme/metrics';
+import { FIELD_VALUE_HEIGHT, SPACING } from '@/lib/theme/metrics';
 
 import { FieldFrame } from '../ui/FieldFrame';
 import { LengthText } from '../ui/LengthText';
@@ -96,7 +96,7 @@ const useStyles = createStylesHook(({ colors, typeScale }) => ({
   // iOS delivers no touches to a view whose opacity is below 0.01.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.surface },
   display: {
-    minHeight: Math.ceil(33 * typeScale),
+    minHeight: Math.ceil(FIELD_VALUE_HEIGHT * typeScale),
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

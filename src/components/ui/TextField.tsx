@@ -2,6 +2,7 @@ import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
+import { FIELD_VALUE_HEIGHT } from '@/lib/theme/metrics';
 import { useKeypadStore } from '@/providers/KeypadProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
@@ -28,7 +29,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const { colors, keyboardAppearance } = useTheme();
+  const { colors, keyboardAppearance, typeScale } = useTheme();
   const { textStyle, maxFontSizeMultiplier } = useTextStyle('bodyMedium', 'text');
   const keypadStore = useKeypadStore();
   const inputRef = useRef<TextInput>(null);
@@ -55,7 +56,12 @@ export function TextField({
         cursorColor={colors.text}
         keyboardAppearance={keyboardAppearance}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={[textStyle, styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          textStyle,
+          styles.input,
+          { minHeight: Math.ceil(FIELD_VALUE_HEIGHT * typeScale) },
+          inputProps.multiline && styles.multiline,
+        ]}
         onFocus={(event) => {
           keypadStore.getState().closeKeypad();
           setFocused(true);
