@@ -52,7 +52,11 @@ export function MarkView({ marking, mark, index }: MarkViewProps) {
       <DrawingView drawing={elevation} ground="surface" />
       <View style={styles.reading}>
         <MarkFigure text={mark.text} marks={marks} />
-        <Text variant={isShort ? 'detailStrong' : 'keyWord'} align="center">
+        <Text
+          variant={isShort ? 'detailStrong' : 'keyWord'}
+          align="center"
+          style={!isShort && styles.caption}
+        >
           {caption}
         </Text>
         {mark.detail !== null && (
@@ -78,6 +82,7 @@ export function MarkView({ marking, mark, index }: MarkViewProps) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   reading: { flexGrow: 6, justifyContent: 'center' },
+  caption: { paddingHorizontal: SPACING.lg },
   tape: { marginHorizontal: -SPACING.lg },
   spacer: { flexGrow: 1 },
 });

@@ -47,7 +47,7 @@ export function MarkingFinish({ marking, nextSectionLabel, onBack }: MarkingFini
         <TextButton icon="arrow-undo-outline" label="Back to the last mark" onPress={onBack} />
       </EmptyState>
       {nextSectionLabel !== undefined && (
-        <Text variant="bodyStrong" align="center" numberOfLines={2}>
+        <Text variant="detailStrong" align="center">
           {`Up next: ${nextSectionLabel}`}
         </Text>
       )}

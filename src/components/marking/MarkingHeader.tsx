@@ -7,6 +7,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
+/** The title ignores the system text size: a second line at mark 10 would resize the mark. */
 export function MarkingHeader({ title, label }: { title: string; label: string }) {
   const styles = useStyles();
   const goBack = useGoBack();

@@ -72,19 +72,25 @@ export function buildTapeCloseUp(markMm: number, options: CloseUpOptions): Drawi
   const outline = [top, bottom].map((y) => traceLine([left, y], [width, y]));
   const hook = left > 0 ? [traceRectangle([left - 5, top - 3], [left, height], 1.5)] : [];
   const pointerHalfWidth = top * 0.72;
+  const needle = traceRectangle(
+    [centerX - 1.75, top / 2],
+    [centerX + 1.75, getY(POINTER_REACH_RATIO)],
+  );
   const pointer = [
     tracePolygon([
       [centerX - pointerHalfWidth, 0],
       [centerX + pointerHalfWidth, 0],
       [centerX, top + 2],
     ]),
-    traceRectangle([centerX - 1.75, top / 2], [centerX + 1.75, getY(POINTER_REACH_RATIO)]),
+    needle,
   ];
   const shapes = [
     ...createFill('tape', [traceRectangle([left, top], [width, bottom])]),
     ...createStroke('tapeInk', OUTLINE_WIDTH, [...outline, ...tickPaths]),
     ...createFill('frame', hook),
     ...numbers,
+    // The dark theme's pointer is as light as the blade, and needs the outline to show on it.
+    ...createStroke('tapeInk', OUTLINE_WIDTH, [needle]),
     ...createFill('currentMark', pointer),
   ];
   return { width, height, shapes };
