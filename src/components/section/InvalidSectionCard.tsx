@@ -23,8 +23,8 @@ export function InvalidSectionCard({ error, onEdit }: { error: LayoutError; onEd
         detail={describeLayoutError(error, format)}
       />
       <Text variant="detail" color="cardMutedText">
-        Its baluster style or code rule has changed since it was saved. Until you fix it, it has no
-        marks and is left out of the material totals.
+        This section’s baluster style or code rule has changed. Until you fix it, it has no marks
+        and is left out of the material totals.
       </Text>
       <Button label="Edit section" icon="create-outline" onPress={onEdit} />
     </Card>

@@ -32,7 +32,7 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
   const isRake = form.draft.layout.kind === 'rake';
   const format = useSettings();
   const width = useCardContentWidth();
-  const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen());
+  const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen(), form.draft.layout.kind);
   const result = evaluation.state === 'valid' ? evaluation : null;
   const description = result && describeSplit(result.input, result.split, format);
   const drawing = buildSplitElevation(result?.split ?? ILLUSTRATED_SPLIT, {
