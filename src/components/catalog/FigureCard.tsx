@@ -8,9 +8,13 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Figure } from '../ui/Figure';
 
+const MAX_SHORT_VALUE_LENGTH = 6;
+
 /** A result card with a drawing, which is the child, over figures. The first one is accented. */
 export function FigureCard({ figures, children }: PropsWithChildren<{ figures: LabeledValue[] }>) {
-  const columnStyle = figures.length === 3 ? styles.third : styles.half;
+  const fitsThreeColumns =
+    figures.length === 3 && figures.every(({ value }) => value.length <= MAX_SHORT_VALUE_LENGTH);
+  const columnStyle = fitsThreeColumns ? styles.third : styles.half;
   return (
     <Card variant="result" style={styles.card}>
       {children}

@@ -35,7 +35,7 @@ export function describeStyle(style: StyleFields, units: Units): string {
   const width = describeWidth(style, units);
   const hasDepth = style.profile !== 'round' && !isTapered(style);
   const size = hasDepth ? `${width} × ${formatExactLength(style.depthMm, units)}` : width;
-  // Two metric sizes share one unit, which keeps a list row on one line.
+  // Two metric sizes share one unit, which shortens a list row.
   const shortSize = size.replace(' mm ', ' ');
   return `${PROFILE_LABELS[style.profile]} · ${shortSize} · ${formatExactLength(style.defaultLengthMm, units)} long`;
 }
