@@ -16,6 +16,7 @@ import { Touchable } from '../ui/Touchable';
 interface ProjectCardProps {
   project: ProjectSummary;
   actions: ProjectActions;
+  onPress: () => void;
 }
 
 const ACCESSIBILITY_ACTIONS = [
@@ -23,7 +24,7 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'delete', label: 'Delete' },
 ];
 
-export function ProjectCard({ project, actions }: ProjectCardProps) {
+export function ProjectCard({ project, actions, onPress }: ProjectCardProps) {
   const { isCompact } = useContentSize();
   const { subtitle, counts, badge } = describeProject(project);
   const date = formatRelativeDate(project.updatedAt, useStartOfToday());
@@ -48,7 +49,7 @@ export function ProjectCard({ project, actions }: ProjectCardProps) {
         aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => actions.openProject(project.id)}
+        onPress={onPress}
         onLongPress={showMenu}
         style={styles.content}
       >

@@ -23,6 +23,7 @@ export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
   const openSwipeableRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
+    openSwipeableRef.current?.close();
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [data.options]);
 

@@ -25,9 +25,23 @@ export function SwipeableProjectCard({
 }: SwipeableProjectCardProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
 
   // FlashList recycles this component, and the next project must not inherit its open state.
-  useEffect(() => swipeableRef.current?.reset(), [project.id]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwiped.current = false;
+  }, [project.id]);
+
+  function handleSwipeStart() {
+    isSwiped.current = true;
+    onSwipeStart(swipeableRef.current);
+  }
+
+  // The card moves with the pointer, so the end of a swipe can also arrive as a press.
+  function handlePress() {
+    if (!isSwiped.current) actions.openProject(project.id);
+  }
 
   function runAction(action: (project: ProjectSummary) => Promise<void>) {
     swipeableRef.current?.close();
@@ -62,12 +76,13 @@ export function SwipeableProjectCard({
     <Swipeable
       ref={swipeableRef}
       renderRightActions={renderButtons}
-      onSwipeableOpenStartDrag={() => onSwipeStart(swipeableRef.current)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
+      onSwipeableWillClose={() => (isSwiped.current = false)}
       overshootRight={false}
       containerStyle={styles.container}
       childrenContainerStyle={styles.card}
     >
-      <ProjectCard project={project} actions={actions} />
+      <ProjectCard project={project} actions={actions} onPress={handlePress} />
     </Swipeable>
   );
 }

@@ -1,3 +1,5 @@
+import { useContentSize } from '@/hooks/useContentSize';
+
 import { RailIllustration } from '../result/Elevation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,9 +12,10 @@ interface NoSectionsStateProps {
 const ILLUSTRATION_WIDTH = 200;
 
 export function NoSectionsState({ onAddSection, onSplitRun }: NoSectionsStateProps) {
+  const { isShort } = useContentSize();
   return (
     <EmptyState
-      illustration={<RailIllustration width={ILLUSTRATION_WIDTH} />}
+      illustration={!isShort && <RailIllustration width={ILLUSTRATION_WIDTH} />}
       title="No sections yet"
       message="Add the rail between two posts, or split a long run into even sections."
     >

@@ -9,13 +9,15 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 export function ProjectInfo({ project: { name, clientName, siteAddress } }: { project: Project }) {
   const styles = useStyles();
   const router = useRouter();
 
   return (
     <View>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
         {name}
       </Text>
       <View style={styles.details}>
