@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { useBranding } from '@/hooks/useBranding';
 import type { ExportChoices } from '@/hooks/useExportChoices';
@@ -7,13 +6,11 @@ import { useSettings } from '@/hooks/useSettings';
 import { useWrite } from '@/hooks/useWrite';
 import { updateSettings } from '@/lib/database/settings';
 import { describeBranding, PAPER_NAMES } from '@/lib/messages/describeExport';
-import { BLOCK_GAP } from '@/lib/theme/metrics';
 
+import { SegmentedRow } from '../settings/SegmentedRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Text } from '../ui/Text';
 
 const PAPER_SEGMENTS = [
   { value: 'letter', label: PAPER_NAMES.letter },
@@ -28,18 +25,12 @@ export function PacketSettings({ choices }: { choices: ExportChoices }) {
 
   return (
     <ListGroup>
-      <View style={styles.paperRow}>
-        <Text variant="bodyStrong" style={styles.paperLabel}>
-          Paper
-        </Text>
-        <SegmentedControl
-          accessibilityLabel="Paper"
-          segments={PAPER_SEGMENTS}
-          value={paperSize}
-          onChange={(value) => saveSettings({ paperSize: value })}
-          style={styles.paperControl}
-        />
-      </View>
+      <SegmentedRow
+        title="Paper"
+        segments={PAPER_SEGMENTS}
+        value={paperSize}
+        onChange={(value) => saveSettings({ paperSize: value })}
+      />
       <SwitchRow
         title="Include notes"
         value={choices.includeNotes}
@@ -58,15 +49,3 @@ export function PacketSettings({ choices }: { choices: ExportChoices }) {
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  paperRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: BLOCK_GAP,
-    paddingHorizontal: 14,
-    paddingVertical: BLOCK_GAP,
-  },
-  paperLabel: { flexGrow: 1 },
-  paperControl: { width: '60%' },
-});

@@ -16,7 +16,8 @@ interface SectionCheckRowProps {
 export function SectionCheckRow({ section, isSelected, onToggle }: SectionCheckRowProps) {
   const { isCompact } = useContentSize();
   const { status, balusterCount } = section.snapshot;
-  const count = status === 'invalid' ? 'No layout' : formatCount(balusterCount, 'baluster');
+  const quantitySuffix = section.quantity > 1 ? ` ×\u00A0${section.quantity}` : '';
+  const count = `${formatCount(balusterCount, 'baluster')}${quantitySuffix}`;
 
   return (
     <Card isPadded={false}>
@@ -24,7 +25,7 @@ export function SectionCheckRow({ section, isSelected, onToggle }: SectionCheckR
         role="checkbox"
         aria-checked={isSelected}
         title={section.label}
-        detail={section.quantity > 1 ? `${count} ×\u00A0${section.quantity}` : count}
+        detail={status === 'invalid' ? 'Could not be laid out' : count}
         leading={
           <Icon
             name={isSelected ? 'checkbox' : 'square-outline'}
