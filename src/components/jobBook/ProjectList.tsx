@@ -1,9 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useProjectActions } from '@/hooks/useProjectActions';
 import type { ProjectListData } from '@/hooks/useProjects';
 import type { ProjectSummary } from '@/lib/jobs/types';
 import { SPACING } from '@/lib/theme/metrics';
@@ -18,7 +17,6 @@ interface ProjectListProps {
 }
 
 export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
-  const actions = useProjectActions();
   const listRef = useRef<FlashListRef<ProjectSummary>>(null);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
 
@@ -27,10 +25,10 @@ export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [data.options]);
 
-  function replaceOpenSwipeable(swipeable: SwipeableMethods | null) {
+  const replaceOpenSwipeable = useCallback((swipeable: SwipeableMethods | null) => {
     if (openSwipeableRef.current !== swipeable) openSwipeableRef.current?.close();
     openSwipeableRef.current = swipeable;
-  }
+  }, []);
 
   function handleScrollStart() {
     Keyboard.dismiss();
@@ -45,7 +43,7 @@ export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
       renderItem={({ item }) => (
         <SwipeableProjectCard
           project={item}
-          actions={actions}
+
           onSwipeStart={replaceOpenSwipeable}
         />
       )}

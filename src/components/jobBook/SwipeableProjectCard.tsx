@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
-import type { ProjectActions } from '@/hooks/useProjectActions';
+import { useProjectActions } from '@/hooks/useProjectActions';
 import type { ProjectSummary } from '@/lib/jobs/types';
 import { BLOCK_GAP, RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -14,16 +14,16 @@ import { ProjectCard } from './ProjectCard';
 
 interface SwipeableProjectCardProps {
   project: ProjectSummary;
-  actions: ProjectActions;
   onSwipeStart: (swipeable: SwipeableMethods | null) => void;
 }
 
-export function SwipeableProjectCard({
+/** Memoized, so that a keystroke in the search field does not render every card again. */
+export const SwipeableProjectCard = memo(function SwipeableProjectCard({
   project,
-  actions,
   onSwipeStart,
 }: SwipeableProjectCardProps) {
   const styles = useStyles();
+  const actions = useProjectActions();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
 
@@ -85,7 +85,7 @@ export function SwipeableProjectCard({
       <ProjectCard project={project} actions={actions} onPress={handlePress} />
     </Swipeable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, outlineWidth, typeScale }) => ({
   container: { marginBottom: BLOCK_GAP },

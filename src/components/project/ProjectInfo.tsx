@@ -56,6 +56,6 @@ const useStyles = createStylesHook(({ minTouchSize }) => ({
     gap: SPACING.xs,
     paddingVertical: 2,
   },
-  client: { minHeight: minTouchSize },
+  client: { minHeight: minTouchSize, paddingVertical: SPACING.sm },
   text: { flexShrink: 1 },
 }));
