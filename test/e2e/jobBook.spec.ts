@@ -70,7 +70,8 @@ test('a swipe uncovers Delete, which removes the project', async ({ app }) => {
   await getButton(app, 'Back').click();
 
   await dragByTouch(getButton(app, /^Back deck,/), -170, 0);
-  await app.getByText('Delete', { exact: true }).tap();
+  // Not a tap: Chromium consumes one that arrives during the fling after a swipe.
+  await app.getByText('Delete', { exact: true }).click();
   await getButton(app, 'Delete project').click();
 
   await expect(app.getByText('No projects yet')).toBeVisible();
