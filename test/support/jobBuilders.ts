@@ -1,4 +1,3 @@
-import { DEFAULT_RULE_ID, DEFAULT_STYLE_ID } from '../../src/lib/catalog/builtInCatalog';
 import { replaceLogo, updateBranding } from '../../src/lib/database/branding';
 import { createRule } from '../../src/lib/database/customRules';
 import { createStyle } from '../../src/lib/database/customStyles';
@@ -13,9 +12,9 @@ import type {
   SectionFields,
   StyleFields,
 } from '../../src/lib/jobs/types';
-import type { FlatInputs } from '../../src/lib/layout/inputs';
 import { writeWorksiteDefault } from '../../src/lib/settings/worksiteDefault';
 import type { KeyValueStore, SqlValue } from '../../src/lib/storage/types';
+import { buildFlatInputs, buildSection } from './layoutBuilders';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createSqliteConnection } from './sqliteConnection';
 
@@ -43,36 +42,6 @@ export async function createTestStores(connection = createSqliteConnection()) {
 
 export function buildProject(overrides: Partial<ProjectFields> = {}): ProjectFields {
   return { name: 'Back deck', clientName: '', siteAddress: '', notes: '', ...overrides };
-}
-
-/** A 72" inside run. */
-export function buildFlatInputs(overrides: Partial<FlatInputs> = {}): FlatInputs {
-  return {
-    kind: 'flat',
-    runLengthMm: 1828.8,
-    runMode: 'inside',
-    postWidthMm: 88.9,
-    overrideCount: null,
-    markReference: 'center',
-    fixedOnCenterMm: null,
-    bracketAllowanceMm: 0,
-    ...overrides,
-  };
-}
-
-/** Passes with 13 balusters of 1 1/2". */
-export function buildSection(overrides: Partial<SectionFields> = {}): SectionFields {
-  return {
-    label: 'Front',
-    quantity: 1,
-    balusterHeightMm: null,
-    postCount: null,
-    notes: '',
-    inputs: buildFlatInputs(),
-    baluster: { kind: 'style', styleId: DEFAULT_STYLE_ID },
-    codeRuleId: DEFAULT_RULE_ID,
-    ...overrides,
-  };
 }
 
 export function buildStyle(overrides: Partial<StyleFields> = {}): StyleFields {

@@ -25,9 +25,9 @@ export function inchesToMm(inches: number): number {
 export function buildFlatInputs(overrides: Partial<FlatInputs> = {}): FlatInputs {
   return {
     kind: 'flat',
-    runLengthMm: inchesToMm(72),
+    runLengthMm: 1828.8,
     runMode: 'inside',
-    postWidthMm: inchesToMm(3.5),
+    postWidthMm: 88.9,
     overrideCount: null,
     markReference: 'center',
     fixedOnCenterMm: null,
@@ -96,10 +96,11 @@ export function buildSpec(overrides: Partial<LayoutSpec> = {}): LayoutSpec {
   };
 }
 
-export function buildSectionFields(overrides: Partial<SectionFields> = {}): SectionFields {
+/** Passes with 13 balusters of 1 1/2". */
+export function buildSection(overrides: Partial<SectionFields> = {}): SectionFields {
   return {
     ...buildSpec(),
-    label: 'House side',
+    label: 'Front',
     quantity: 1,
     balusterHeightMm: null,
     postCount: null,

@@ -4,7 +4,7 @@ import {
   BUILT_IN_CATALOG,
   buildFlatInputs,
   buildRakeInputs,
-  buildSectionFields,
+  buildSection,
   buildStyleChoice,
   buildTreadInputs,
   inchesToMm,
@@ -38,7 +38,7 @@ export function buildMixedSections(sectionCount: number): SectionFields[] {
       { inputs: buildTreadInputs(), baluster: buildStyleChoice('iron-square-1-2') },
       { inputs: buildFlatInputs({ runLengthMm, fixedOnCenterMm: 127, bracketAllowanceMm: 6.35 }) },
     ];
-    return buildSectionFields({ label: `Rail ${index + 1}`, ...variants[index % variants.length] });
+    return buildSection({ label: `Rail ${index + 1}`, ...variants[index % variants.length] });
   });
 }
 
@@ -51,7 +51,7 @@ export function buildPacketOptions(overrides: Partial<PacketOptions> = {}): Pack
       siteAddress: '14 Example Road',
       notes: '',
     },
-    sections: [buildSectionFields()],
+    sections: [buildSection()],
     catalog: BUILT_IN_CATALOG,
     format: SIXTEENTHS,
     paperSize: 'letter',

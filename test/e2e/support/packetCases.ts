@@ -8,7 +8,7 @@ import {
   BUILT_IN_CATALOG,
   buildFlatInputs,
   buildRakeInputs,
-  buildSectionFields,
+  buildSection,
   buildSlope,
   buildStyleChoice,
   inchesToMm,
@@ -50,7 +50,7 @@ function buildLongTextCase(character: string): Partial<PacketOptions> {
     bracketAllowanceMm: 6.35,
     overrideCount: 9,
   });
-  const section = buildSectionFields({
+  const section = buildSection({
     label: name,
     inputs,
     balusterHeightMm: 900,
@@ -79,7 +79,7 @@ export const PACKET_CASES: Record<string, Partial<PacketOptions>> = {
   '100 sections': { sections: buildMixedSections(100) },
   '500 marks': {
     sections: [
-      buildSectionFields({
+      buildSection({
         inputs: buildFlatInputs({ runLengthMm: inchesToMm(390), overrideCount: 500 }),
         baluster: buildStyleChoice('iron-square-1-2'),
       }),
@@ -88,7 +88,7 @@ export const PACKET_CASES: Record<string, Partial<PacketOptions>> = {
   'notes of 2,000 lines': {
     project: { ...buildPacketOptions().project, notes: 'a\n'.repeat(2000) },
   },
-  'notes of blank lines': { sections: [buildSectionFields({ notes: `a${'\n'.repeat(3998)}b` })] },
+  'notes of blank lines': { sections: [buildSection({ notes: `a${'\n'.repeat(3998)}b` })] },
   'unbroken wide capitals': buildLongTextCase('W'),
   'unbroken Chinese': buildLongTextCase('漢'),
   'unbroken emoji': buildLongTextCase('😀'),

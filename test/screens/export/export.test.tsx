@@ -4,7 +4,8 @@ import { readBranding, replaceLogo, updateBranding } from '@/lib/database/brandi
 import { DISCLAIMER } from '@/lib/messages/disclaimer';
 
 import { createFakeServices } from '../../support/fakeServices';
-import { buildFlatInputs, LOGO_BASE64, seedProject } from '../../support/jobBuilders';
+import { LOGO_BASE64, seedProject } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime, enterText, pressControl, selectOption } from '../../support/userActions';

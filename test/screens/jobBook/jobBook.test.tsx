@@ -7,7 +7,7 @@ import {
   renderJobBook,
   runAccessibilityAction,
 } from '../../support/jobBookActions';
-import { buildFlatInputs } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 import { changeAppState } from '../../support/renderApp';
 import { advanceTime, enterText, pressControl, selectOption } from '../../support/userActions';
 

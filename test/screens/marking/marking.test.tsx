@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { updateSettings } from '@/lib/database/settings';
 
-import { buildFlatInputs } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 import { renderApp } from '../../support/renderApp';
 import { pressControl } from '../../support/userActions';
 import {

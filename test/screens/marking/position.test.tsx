@@ -4,7 +4,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { deleteSection, updateSection } from '@/lib/database/sections';
 import { STORAGE_KEYS } from '@/lib/storage/keys';
 
-import { buildFlatInputs, buildSection } from '../../support/jobBuilders';
+import { buildFlatInputs, buildSection } from '../../support/layoutBuilders';
 import {
   expectMark,
   openQuickCalcMark,

@@ -9,7 +9,7 @@ import {
   renderProject,
   runAccessibilityAction,
 } from '../../support/jobBookActions';
-import { buildFlatInputs } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime, enterText, pressControl } from '../../support/userActions';
 

@@ -7,7 +7,8 @@ import { readSection } from '@/lib/database/sections';
 import { updateSettings } from '@/lib/database/settings';
 
 import { createMetricServices, saveAndRecalculate } from '../../support/catalogActions';
-import { buildFlatInputs, buildRule, seedProject } from '../../support/jobBuilders';
+import { buildRule, seedProject } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
 import { enterText, pressControl, selectOption } from '../../support/userActions';

@@ -5,7 +5,8 @@ import { createStyle } from '@/lib/database/customStyles';
 import { readSection } from '@/lib/database/sections';
 
 import { saveAndRecalculate } from '../../support/catalogActions';
-import { buildFlatInputs, buildStyle, seedProject } from '../../support/jobBuilders';
+import { buildStyle, seedProject } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
 import { enterText, openTab, pressControl } from '../../support/userActions';

@@ -21,13 +21,13 @@ import { readStoredSettings, updateSettings } from '@/lib/database/settings';
 import type { Database } from '@/lib/database/types';
 import { describeSaveError } from '@/lib/messages/describeStorageError';
 import {
-  buildFlatInputs,
   buildRule,
   buildStyle,
   createTestStores,
   dumpTables,
   seedProject,
 } from '../../support/jobBuilders';
+import { buildFlatInputs } from '../../support/layoutBuilders';
 
 const thinStyle = buildStyle({ widthMm: 12.7, narrowestWidthMm: 12.7 });
 

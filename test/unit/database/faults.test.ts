@@ -27,13 +27,13 @@ import { createFaultInjector, INJECTED_FAULT_MESSAGE } from '../../support/fault
 import {
   buildProject,
   buildRule,
-  buildSection,
   buildStyle,
   createTestStores,
   dumpTables,
   LOGO_BASE64,
   seedJobBook,
 } from '../../support/jobBuilders';
+import { buildSection } from '../../support/layoutBuilders';
 
 async function createContext() {
   const stores = await createTestStores();

@@ -7,12 +7,8 @@ import {
 import { archiveProject } from '@/lib/database/projects';
 import { deleteSection, moveSection, updateSection } from '@/lib/database/sections';
 import type { Database } from '@/lib/database/types';
-import {
-  buildFlatInputs,
-  buildSection,
-  createTestStores,
-  seedProject,
-} from '../../support/jobBuilders';
+import { createTestStores, seedProject } from '../../support/jobBuilders';
+import { buildFlatInputs, buildSection } from '../../support/layoutBuilders';
 
 let database: Database;
 beforeEach(async () => ({ database } = await createTestStores()));

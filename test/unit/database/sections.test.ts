@@ -15,13 +15,8 @@ import {
 import type { Database } from '@/lib/database/types';
 import type { SavedSection } from '@/lib/jobs/types';
 import { describeSaveError } from '@/lib/messages/describeStorageError';
-import {
-  buildFlatInputs,
-  buildProject,
-  buildSection,
-  createTestStores,
-  seedProject,
-} from '../../support/jobBuilders';
+import { buildProject, createTestStores, seedProject } from '../../support/jobBuilders';
+import { buildFlatInputs, buildSection } from '../../support/layoutBuilders';
 
 const invalidSection = buildSection({ inputs: buildFlatInputs({ runLengthMm: 20 }) });
 

@@ -2,7 +2,7 @@ import { calculateBillOfMaterials } from '@/lib/materials/calculateBillOfMateria
 import {
   buildCustomChoice,
   buildFlatInputs,
-  buildSectionFields,
+  buildSection,
   buildStyleChoice,
   buildTreadInputs,
   BUILT_IN_CATALOG,
@@ -11,7 +11,7 @@ import {
 
 const calculate = (...sections) =>
   calculateBillOfMaterials(
-    sections.map((section) => buildSectionFields(section)),
+    sections.map((section) => buildSection(section)),
     BUILT_IN_CATALOG,
   );
 

@@ -6,7 +6,7 @@ import {
   buildCustomChoice,
   buildFlatInputs,
   buildRakeInputs,
-  buildSectionFields,
+  buildSection,
   buildTreadInputs,
   BUILT_IN_CATALOG,
   SIXTEENTHS,
@@ -14,7 +14,7 @@ import {
 
 const describeSection = (section) =>
   describeMaterials(
-    calculateBillOfMaterials([buildSectionFields(section)], BUILT_IN_CATALOG),
+    calculateBillOfMaterials([buildSection(section)], BUILT_IN_CATALOG),
     SIXTEENTHS,
   );
 
@@ -40,12 +40,9 @@ test('shows an unknown total length as a dash, not 0', () => {
 });
 
 test.each([
-  ['Counted, but failing: House side', { inputs: buildFlatInputs({ overrideCount: 11 }) }],
-  ['Left out until fixed: House side', { codeRuleId: 'deleted' }],
-  [
-    'Handrail not listed, so measure between the newels: House side',
-    { inputs: buildTreadInputs() },
-  ],
+  ['Counted, but failing: Front', { inputs: buildFlatInputs({ overrideCount: 11 }) }],
+  ['Left out until fixed: Front', { codeRuleId: 'deleted' }],
+  ['Handrail not listed, so measure between the newels: Front', { inputs: buildTreadInputs() }],
   [
     'Custom widths with no baluster height are left out of the total length',
     { baluster: buildCustomChoice(38.1) },
@@ -59,6 +56,6 @@ test.each([
   ['36.9°', buildRakeInputs()],
   ['36.9° top only', buildTreadInputs()],
 ])('a cut list row has the cut [%s]', (cut, inputs) => {
-  const [row] = calculateCutList([buildSectionFields({ inputs })], BUILT_IN_CATALOG);
+  const [row] = calculateCutList([buildSection({ inputs })], BUILT_IN_CATALOG);
   expect(describeCutListRow(row, SIXTEENTHS).cut).toBe(cut);
 });

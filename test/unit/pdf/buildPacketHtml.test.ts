@@ -4,7 +4,7 @@ import { buildPacketHtml } from '@/lib/pdf/buildPacketHtml';
 import {
   buildFlatInputs,
   buildRakeInputs,
-  buildSectionFields,
+  buildSection,
   buildTreadInputs,
   METRIC,
 } from '../../support/layoutBuilders';
@@ -16,11 +16,11 @@ import {
 } from '../../support/packetBuilders';
 
 const { project } = buildPacketOptions();
-const FAILING = buildSectionFields({
+const FAILING = buildSection({
   label: 'Gate',
   inputs: buildFlatInputs({ overrideCount: 11 }),
 });
-const INVALID = buildSectionFields({ label: 'Stub', inputs: buildFlatInputs({ runLengthMm: 10 }) });
+const INVALID = buildSection({ label: 'Stub', inputs: buildFlatInputs({ runLengthMm: 10 }) });
 
 function buildHtml(overrides = {}) {
   return buildPacketHtml(buildPacketOptions(overrides)).html;
@@ -37,17 +37,12 @@ function getPageTexts(overrides = {}) {
 }
 
 function getSectionText(inputs, overrides = {}) {
-  return getPageTexts({ sections: [buildSectionFields({ inputs })], ...overrides })[1];
+  return getPageTexts({ sections: [buildSection({ inputs })], ...overrides })[1];
 }
 
 describe('the pages', () => {
   test('are the summary, each section, the materials and the cut list', () => {
-    const titles = [
-      'Baluster layout and materials',
-      '1. House side',
-      'Bill of materials',
-      'Cut list',
-    ];
+    const titles = ['Baluster layout and materials', '1. Front', 'Bill of materials', 'Cut list'];
     expect(getPageTexts()).toEqual(titles.map((title) => expect.stringContaining(title)));
   });
 
@@ -75,13 +70,13 @@ describe('the summary', () => {
   });
 
   test('announces a failing section above the list', () => {
-    const [summary] = getPageTexts({ sections: [buildSectionFields(), FAILING] });
+    const [summary] = getPageTexts({ sections: [buildSection(), FAILING] });
     expect(summary).toMatch(/1 section fails\. Fix before cutting 2\. Gate .*1 of 2 Sections pass/);
   });
 
   test('gives the page on which a section starts', () => {
     const pages = getPageTexts({
-      sections: [buildSectionFields({ notes: 'a\n'.repeat(100) }), FAILING],
+      sections: [buildSection({ notes: 'a\n'.repeat(100) }), FAILING],
     });
     const pageNumber = pages.findIndex((text, index) => index > 0 && text.includes('2. Gate')) + 1;
     expect(pageNumber).toBeGreaterThan(3);
@@ -90,7 +85,7 @@ describe('the summary', () => {
 
   test('qualifies the PASS of a rake whose triangle is not checked', () => {
     const [summary] = getPageTexts({
-      sections: [buildSectionFields({ inputs: buildRakeInputs() })],
+      sections: [buildSection({ inputs: buildRakeInputs() })],
     });
     expect(summary).toContain('Stair triangle not checked');
   });
@@ -111,7 +106,7 @@ describe('a section', () => {
   });
 
   test('on treads gives the length of each baluster', () => {
-    const section = buildSectionFields({ inputs: buildTreadInputs(), balusterHeightMm: 863.6 });
+    const section = buildSection({ inputs: buildTreadInputs(), balusterHeightMm: 863.6 });
     expect(getPageTexts({ sections: [section] })[1]).toContain('1 2" 34" long 2 7" 37 3/4" long');
   });
 
@@ -129,7 +124,7 @@ describe('a section', () => {
 describe('options', () => {
   const withNotes = {
     project: { ...project, notes: 'Side gate' },
-    sections: [buildSectionFields({ notes: 'Crown out' })],
+    sections: [buildSection({ notes: 'Crown out' })],
   };
 
   test('notes are printed when they are on', () => {
