@@ -11,6 +11,8 @@ export type LengthErrorCode =
   | 'fractionWithoutUnit'
   | 'missingUnit'
   | 'mixedUnits'
+  | 'inchOverflow'
+  | 'metricOverflow'
   | 'ambiguousComma'
   | 'ambiguousPoint';
 

@@ -1,6 +1,7 @@
 import { MAX_LENGTH_CHARACTERS, type LengthError, type LengthErrorCode } from './errors';
 import { normalizeLengthText } from './normalizeLengthText';
 import { parseAmount } from './parseAmount';
+import { isBelow } from './tolerance';
 import { FOOT, INCH, LENGTH_UNITS, MILLIMETER, type LengthUnit } from './unitNames';
 import type { Units } from './units';
 
@@ -38,7 +39,12 @@ function sumTerms(text: string, units: Units): number | LengthErrorCode {
     if (typeof unit === 'string') return unit;
     const amount = parseAmount(amountText.trim(), unit, unitName !== undefined);
     if (typeof amount === 'string') return amount;
-    sumMm += amount * unit.sizeMm;
+    const termMm = amount * unit.sizeMm;
+    // `5' 63` is more likely a mistyped 5' 6" or 63" than 123".
+    if (previousUnit !== null && !isBelow(termMm, previousUnit.sizeMm)) {
+      return unit === INCH ? 'inchOverflow' : 'metricOverflow';
+    }
+    sumMm += termMm;
     previousUnit = unit;
   }
   return sumMm;

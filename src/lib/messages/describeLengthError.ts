@@ -11,6 +11,8 @@ const MESSAGES: Record<LengthErrorCode, string> = {
   fractionWithoutUnit: 'Add " for inches, or use a decimal',
   missingUnit: 'Give each number a unit, like 6\' 3" or 1 m 80 cm',
   mixedUnits: 'Use feet and inches or metric, not both',
+  inchOverflow: 'Inches after feet must be under 12',
+  metricOverflow: 'The second number is too large. Write it like 1 m 200 mm',
   ambiguousComma: 'The comma is unclear. Write 1200 or 1.2',
   ambiguousPoint: 'The point is unclear. Write 1200 or 1.2 m',
 };
