@@ -20,6 +20,7 @@ import {
   deleteSection,
   duplicateSection,
   moveSection,
+  moveSectionToNewProject,
   updateSection,
 } from '@/lib/database/sections';
 import { updateSettings } from '@/lib/database/settings';
@@ -62,6 +63,8 @@ const OPERATIONS: Record<string, Operation> = {
   duplicateSection: ({ database, section }) => duplicateSection(database, section.id),
   moveSection: ({ database, section, archivedProject }) =>
     moveSection(database, section.id, archivedProject.id),
+  moveSectionToNewProject: ({ database, section }) =>
+    moveSectionToNewProject(database, section.id, buildProject()),
   deleteSection: ({ database, section }) => deleteSection(database, section.id),
   reorderSections: ({ database, project, section, stair }) =>
     reorderSections(database, project.id, [stair.id, section.id]),
