@@ -10,12 +10,14 @@ export const BACKUP_FORMAT = 'evenrail-backup';
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1_000_000;
 
+/** A timestamp in seconds falls below this, and would otherwise be shown as a date in 1970. */
+const MIN_TIMESTAMP = Date.UTC(2000, 0, 1);
 const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
 const DATE_MESSAGE = 'A date is not readable';
 
 const timestampSchema = z
   .int(DATE_MESSAGE)
-  .check(z.gte(0, DATE_MESSAGE), z.lte(MAX_TIMESTAMP, DATE_MESSAGE));
+  .check(z.gte(MIN_TIMESTAMP, DATE_MESSAGE), z.lte(MAX_TIMESTAMP, DATE_MESSAGE));
 
 /** Identifies a file of any version, even one whose `version` is damaged. */
 export const headerSchema = z.object({

@@ -78,6 +78,7 @@ test.each([
   ['projects.0.sections.1.inputs.slope', { kind: 'angle', angleDeg: 80 }, 'from 20° to 45°'],
   ['projects.0.sections', undefined, `${IN_PROJECT}. Some details are missing or not readable.`],
   ['projects.0.createdAt', 1e15, `${IN_PROJECT}. A date is not readable.`],
+  ['projects.0.updatedAt', 1_778_760_000, `${IN_PROJECT}. A date is not readable.`],
   ['projects.0.id', '../settings', `${IN_PROJECT}. An ID is not readable.`],
   ['projects.1.name', '', 'in project number 2. Project name is required.'],
   ['projects.1', null, 'in project number 2. Some details are missing'],
