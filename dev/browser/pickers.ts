@@ -14,7 +14,8 @@ export const logoPicker: LogoPicker = {
   async pickLogo() {
     const file = await pickFile('image/*');
     if (!file) return { status: 'canceled' };
-    return { status: 'picked', pngBase64: await scaleLogo(URL.createObjectURL(file)) };
+    const { pngBase64 } = await scaleLogo(URL.createObjectURL(file));
+    return { status: 'picked', pngBase64 };
   },
   // Unreachable: a file input needs no permission, so `pickLogo` never reports `denied`.
   openSystemSettings() {},
@@ -23,6 +24,8 @@ export const logoPicker: LogoPicker = {
 export const documentPicker: DocumentPicker = {
   async pickDocument() {
     const file = await pickFile('');
-    return file && { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+    if (!file) return null;
+    // A file input makes no copy.
+    return { name: file.name, sizeBytes: file.size, readText: () => file.text(), discardCopy() {} };
   },
 };

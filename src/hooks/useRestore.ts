@@ -39,7 +39,7 @@ export function useRestore() {
     try {
       const file = await documentPicker.pickDocument();
       if (!file) return;
-      const backup = await readBackupFile(file);
+      const backup = await readBackupFile(file).finally(() => file.discardCopy());
       const summary = await previewRestore(stores, backup);
       setState({ stage: 'review', fileName: file.name, backup, summary });
     } catch (error) {

@@ -1,6 +1,7 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 
+import { discardCacheFile } from './discardCacheFile';
 import { runDetached } from './runDetached';
 import { scaleLogo } from './scaleLogo';
 import type { LogoPicker } from './types';
@@ -14,7 +15,13 @@ export const logoPicker: LogoPicker = {
     const result = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
     const asset = result.assets?.[0];
     if (!asset) return { status: 'canceled' };
-    return { status: 'picked', pngBase64: await scaleLogo(asset.uri) };
+
+    // `asset.uri` is the picker's copy in the cache directory, never the photo itself.
+    const { pngBase64, uri } = await scaleLogo(asset.uri).finally(() =>
+      discardCacheFile(asset.uri),
+    );
+    discardCacheFile(uri);
+    return { status: 'picked', pngBase64 };
   },
   openSystemSettings: () => runDetached(Linking.openSettings()),
 };

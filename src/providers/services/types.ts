@@ -37,6 +37,8 @@ export interface PickedDocument {
   name: string;
   sizeBytes: number;
   readText(): Promise<string>;
+  /** Deletes the picker's temporary copy. The caller must call it, even without reading. */
+  discardCopy(): void;
 }
 
 export interface DocumentPicker {

@@ -31,7 +31,12 @@ async function openBackupScreen(seedStores = async () => {}) {
 }
 
 async function chooseFile(services, text, overrides = {}) {
-  const file = { name: 'jobs.json', sizeBytes: text.length, readText: async () => text };
+  const file = {
+    name: 'jobs.json',
+    sizeBytes: text.length,
+    readText: async () => text,
+    discardCopy() {},
+  };
   services.documentPicker.pickDocument.mockResolvedValue({ ...file, ...overrides });
   await pressControl('Choose a backup file');
 }
@@ -90,6 +95,19 @@ describe('restore', () => {
     expect(screen.getByLabelText('Sections: 3')).toBeOnTheScreen();
     expect(screen.getByText('2 new to this phone')).toBeOnTheScreen();
     expect(await countProjects(database)).toBe(0);
+  });
+
+  test.each([
+    ['is read', {}],
+    ['is too large', { sizeBytes: 200_000_000 }],
+    ['is not a backup', { readText: async () => '[]' }],
+  ])('deletes the temporary copy of a file that %s', async (_outcome, overrides) => {
+    const { services } = await openBackupScreen();
+    const discardCopy = jest.fn();
+
+    await chooseFile(services, backupText, { ...overrides, discardCopy });
+
+    expect(discardCopy).toHaveBeenCalledTimes(1);
   });
 
   test('going back from the review restores nothing', async () => {

@@ -1,11 +1,16 @@
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
 import { logoPicker } from '@/providers/services/logoPicker';
 
 const mockResize = jest.fn().mockReturnThis();
+const mockDelete = jest.fn();
 let mockSourceSize = { width: 1, height: 1 };
 
 jest.mock('react-native', () => ({}));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ delete: () => mockDelete(uri) })),
+}));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///cache/photo' }] })),
@@ -17,12 +22,14 @@ jest.mock('expo-image-manipulator', () => ({
       resize: mockResize,
       renderAsync: async () => ({
         ...mockSourceSize,
-        saveAsync: async () => ({ base64: 'cG5n' }),
+        saveAsync: async () => ({ base64: 'cG5n', uri: 'file:///cache/scaled' }),
         release() {},
       }),
     }),
   },
 }));
+
+beforeEach(() => mockDelete.mockClear());
 
 test.each([
   { width: 2048, height: 1024, expected: { width: 512, height: 256 } },
@@ -47,4 +54,19 @@ test('reports a canceled picker', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: true, assets: null });
 
   expect(await logoPicker.pickLogo()).toEqual({ status: 'canceled' });
+});
+
+test('deletes the picked copy and the scaled file', async () => {
+  await logoPicker.pickLogo();
+
+  expect(mockDelete.mock.calls).toEqual([['file:///cache/photo'], ['file:///cache/scaled']]);
+});
+
+test('deletes the picked copy of an image that cannot be decoded', async () => {
+  const renderAsync = () => Promise.reject(new Error('Unsupported format'));
+  jest.spyOn(ImageManipulator, 'manipulate').mockReturnValueOnce({ renderAsync });
+
+  await expect(logoPicker.pickLogo()).rejects.toThrow('Unsupported format');
+
+  expect(mockDelete.mock.calls).toEqual([['file:///cache/photo']]);
 });
