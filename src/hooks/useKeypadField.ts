@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import type { TextInput, View } from 'react-native';
+import { Platform, type TextInput, type View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -47,8 +47,9 @@ export function useKeypadField({ name, nextName, mode, text, onChangeText }: Key
     if (!isActive) return;
     const input = inputRef.current;
     input?.focus();
-    // Android leaves the system keyboard up when focus moves here from a text field.
-    void KeyboardController.dismiss({ keepFocus: true });
+    // Android leaves the system keyboard up when focus moves here from a text field. On iOS this
+    // call would reset the input view that showSoftInputOnFocus relies on.
+    if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
     return () => {
       input?.blur();
       // Still active here means that the field is unmounting.

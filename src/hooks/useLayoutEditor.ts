@@ -5,6 +5,7 @@ import type { LayoutDraft } from '@/lib/draft/layoutDraft';
 import { reconcileDraft, updateDraft } from '@/lib/draft/updateDraft';
 
 import { useCatalog } from './useCatalog';
+import { useFallbackRuleIds } from './useFallbackRuleIds';
 import { useSettings } from './useSettings';
 
 /** The controlled state that the layout form, the result card and the tape marks share. */
@@ -20,11 +21,11 @@ export function useLayoutEditor(
 ): LayoutEditor {
   const catalog = useCatalog();
   const settings = useSettings();
-  const { defaultCodeRuleId } = settings;
+  const fallbackRuleIds = useFallbackRuleIds();
 
   const draft = useMemo(
-    () => reconcileDraft(value, catalog, defaultCodeRuleId),
-    [value, catalog, defaultCodeRuleId],
+    () => reconcileDraft(value, catalog, fallbackRuleIds),
+    [value, catalog, fallbackRuleIds],
   );
   const evaluation = useMemo(
     () => evaluateDraft(draft, catalog, settings),
@@ -34,6 +35,6 @@ export function useLayoutEditor(
   return {
     draft,
     evaluation,
-    applyChanges: (changes) => onChange(updateDraft(draft, changes, catalog, defaultCodeRuleId)),
+    applyChanges: (changes) => onChange(updateDraft(draft, changes, catalog, fallbackRuleIds)),
   };
 }

@@ -10,6 +10,7 @@ import { useServices } from '@/providers/ServicesProvider';
 
 import { useCatalog } from './useCatalog';
 import { useDialogs } from './useDialogs';
+import { useFallbackRuleIds } from './useFallbackRuleIds';
 import { type LayoutEditor, useLayoutEditor } from './useLayoutEditor';
 import { useSettings } from './useSettings';
 
@@ -36,6 +37,7 @@ export function useQuickCalcSync(): void {
   const store = useQuickCalcStore();
   const catalog = useCatalog();
   const { defaultCodeRuleId } = useSettings();
+  const fallbackRuleIds = useFallbackRuleIds();
   const saveDraft = useSaveDraft();
   const previousRuleId = useRef(defaultCodeRuleId);
 
@@ -44,7 +46,7 @@ export function useQuickCalcSync(): void {
     const changes =
       previousRuleId.current === defaultCodeRuleId ? {} : { codeRuleId: defaultCodeRuleId };
     previousRuleId.current = defaultCodeRuleId;
-    if (draft) saveDraft(updateDraft(draft, changes, catalog, defaultCodeRuleId));
+    if (draft) saveDraft(updateDraft(draft, changes, catalog, fallbackRuleIds));
   });
   useEffect(() => syncDraft(), [catalog, defaultCodeRuleId]);
 }

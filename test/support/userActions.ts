@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Lets pending queries, writes and short timers finish. */
 export async function advanceTime(durationMs = 50) {
@@ -14,7 +15,9 @@ export async function pressControl(name, role = 'button') {
 
 export const selectOption = (name) => pressControl(name, 'radio');
 
-export const openTab = (name) => pressControl(name, 'tab');
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export const openTab = (name) => pressControl(name, TAB_ROLE);
 
 export async function focusField(label) {
   fireEvent(await screen.findByLabelText(label), 'focus');

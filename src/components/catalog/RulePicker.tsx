@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useSettings } from '@/hooks/useSettings';
 import type { CodeRule } from '@/lib/catalog/types';
 import { formatLimit } from '@/lib/length/formatLength';
@@ -28,9 +30,16 @@ export function RulePicker({
 }: RulePickerProps) {
   const { units } = useSettings();
   const selectedRule = rules.find(({ id }) => id === selectedId);
+  const chosenId = useRef<string | null>(null);
+
+  // Saving the choice may open a dialog, which iOS presents only once the sheet is gone.
+  function reportChoice() {
+    if (chosenId.current !== null) onSelect(chosenId.current);
+    chosenId.current = null;
+  }
 
   return (
-    <Sheet isOpen={isOpen} title="Code rule" onRequestClose={onClose}>
+    <Sheet isOpen={isOpen} title="Code rule" onRequestClose={onClose} onClosed={reportChoice}>
       <ListGroup>
         {rules.map((rule) => (
           <ChoiceRow
@@ -39,8 +48,8 @@ export function RulePicker({
             detail={describeRule(rule, units)}
             isSelected={rule.id === selectedId}
             onPress={() => {
+              chosenId.current = rule.id;
               onClose();
-              onSelect(rule.id);
             }}
           />
         ))}

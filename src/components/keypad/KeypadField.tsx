@@ -8,6 +8,7 @@ import { FIELD_VALUE_HEIGHT, SPACING } from '@/lib/theme/metrics';
 
 import { FieldFrame } from '../ui/FieldFrame';
 import { LengthText } from '../ui/LengthText';
+import { memoizeControl } from '../ui/memoizeControl';
 import { Text } from '../ui/Text';
 
 export interface KeypadFieldProps extends KeypadFieldOptions {
@@ -28,7 +29,7 @@ const ERROR_DELAY_MS = 700;
  * A number field on the app's keypad. The text is drawn, to set fractions smaller, over a real
  * input that takes paste, a hardware keyboard and screen readers.
  */
-export function KeypadField({
+export const KeypadField = memoizeControl(function KeypadField({
   label,
   suffix = '',
   placeholder = '',
@@ -83,14 +84,14 @@ export function KeypadField({
         )}
         {isActive && (text === '' || !isSelected) && <View style={styles.caret} />}
         {text === '' && (
-          <Text color="mutedText" style={styles.text}>
+          <Text color="placeholder" style={styles.text}>
             {placeholder}
           </Text>
         )}
       </View>
     </FieldFrame>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, typeScale }) => ({
   // iOS delivers no touches to a view whose opacity is below 0.01.

@@ -6,12 +6,10 @@ import { describeOptions, hasTriangleOptions } from '@/lib/draft/describeOptions
 
 import { LengthField } from '../keypad/LengthField';
 import { FieldRow } from '../ui/FieldRow';
-import { Icon } from '../ui/Icon';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { getFieldError, getLengthFieldProps } from './fieldProps';
 import { NosingField } from './NosingField';
+import { OptionsRow } from './OptionsRow';
 
 const OPTIONAL_FIELDS = ['fixedOnCenter', 'bracketAllowance', 'nosing', 'railClearance'] as const;
 
@@ -24,18 +22,11 @@ export function OptionalFields({ editor }: { editor: LayoutEditor }) {
 
   return (
     <>
-      <ListGroup>
-        <ListRow
-          icon="options-outline"
-          title="More options"
-          detail={describeOptions(draft, units)}
-          aria-expanded={isExpanded}
-          trailing={
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="mutedText" />
-          }
-          onPress={() => setExpanded(!isExpanded)}
-        />
-      </ListGroup>
+      <OptionsRow
+        summary={describeOptions(draft, units)}
+        isExpanded={isExpanded}
+        onPress={() => setExpanded(!isExpanded)}
+      />
       {isExpanded && (
         <FieldRow>
           <LengthField

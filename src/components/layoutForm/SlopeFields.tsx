@@ -17,9 +17,8 @@ interface SlopeFieldsProps {
   onChange: (changes: Partial<SlopeDraft>) => void;
 }
 
-/** Rise and tread, or an angle: whichever was typed last sets the slope. */
+/** Rise and tread, or an angle: typing one clears the other. */
 export function SlopeFields({ value, errors, nextName, onChange }: SlopeFieldsProps) {
-  const isAngleTyped = value.angle !== null;
   const angleText = value.angle ?? getStepAngleText(value.rise, value.tread);
 
   return (
@@ -28,7 +27,7 @@ export function SlopeFields({ value, errors, nextName, onChange }: SlopeFieldsPr
         name="rise"
         nextName="tread"
         label="Rise"
-        value={isAngleTyped ? EMPTY_LENGTH : value.rise}
+        value={value.rise}
         error={errors.rise}
         onChange={(rise) => onChange({ rise, angle: null })}
       />
@@ -37,7 +36,7 @@ export function SlopeFields({ value, errors, nextName, onChange }: SlopeFieldsPr
         nextName={nextName}
         label="Tread"
         hint="Nosing to nosing"
-        value={isAngleTyped ? EMPTY_LENGTH : value.tread}
+        value={value.tread}
         error={errors.tread}
         onChange={(tread) => onChange({ tread, angle: null })}
       />
@@ -49,7 +48,7 @@ export function SlopeFields({ value, errors, nextName, onChange }: SlopeFieldsPr
         text={angleText}
         suffix={/\d$/.test(angleText) ? '°' : ''}
         error={errors.angle}
-        onChangeText={(angle) => onChange({ angle })}
+        onChangeText={(angle) => onChange({ angle, rise: EMPTY_LENGTH, tread: EMPTY_LENGTH })}
       />
     </FieldRow>
   );

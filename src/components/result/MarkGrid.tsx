@@ -20,7 +20,7 @@ interface MarkGridProps {
 const MIN_COLUMN_WIDTH = 136;
 
 /** The marks run down the first column, then down the second. */
-export const MarkGrid = memo(function MarkGrid({ marks, onPressMark }: MarkGridProps) {
+export function MarkGrid({ marks, onPressMark }: MarkGridProps) {
   const styles = useStyles();
   const { contentWidth, textScale } = useContentSize();
   const hasDetails = marks.some(({ detail }) => detail !== null);
@@ -39,7 +39,7 @@ export const MarkGrid = memo(function MarkGrid({ marks, onPressMark }: MarkGridP
       )}
     </Card>
   );
-});
+}
 
 interface MarkCellProps extends Pick<MarkDescription, 'text' | 'detail'> {
   index: number;

@@ -1,14 +1,13 @@
-import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
 import type { EvaluatedLayout } from '@/lib/catalog/types';
 import type { MarkReference } from '@/lib/layout/inputs';
 import { describeMarks, MARK_REFERENCE_LABELS } from '@/lib/messages/describeMarks';
-import type { MarkDescription } from '@/lib/messages/types';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
 import { Button } from '../ui/Button';
+import { memoizeControl } from '../ui/memoizeControl';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
@@ -18,31 +17,23 @@ interface TapeMarksProps {
   layout: EvaluatedLayout;
   balusterHeightMm?: number | null;
   onChangeReference: (markReference: MarkReference) => void;
-  /** Without it the marks are only a list. Must keep its identity between renders. */
+  /** Without it the marks are only a list. */
   onStartMarking?: (index: number) => void;
 }
-
-const NO_MARKS: MarkDescription[] = [];
 
 const REFERENCE_SEGMENTS = (['nearEdge', 'center', 'farEdge'] as const).map((value) => ({
   value,
   label: MARK_REFERENCE_LABELS[value],
 }));
 
-export function TapeMarks({
+export const TapeMarks = memoizeControl(function TapeMarks({
   layout,
   balusterHeightMm = null,
   onChangeReference,
   onStartMarking,
 }: TapeMarksProps) {
-  const format = useSettings();
-  const description = useMemo(
-    () => describeMarks(layout, format, balusterHeightMm),
-    [layout, format, balusterHeightMm],
-  );
+  const description = describeMarks(layout, useSettings(), balusterHeightMm);
   const { marks, originLabel, firstCenter, stepNotice, spacerNotice, emptyReason } = description;
-  // A long list renders after the result card, so that it never delays a key press.
-  const listedMarks = useDeferredValue(marks, NO_MARKS);
 
   return (
     <View style={styles.container}>
@@ -65,14 +56,14 @@ export function TapeMarks({
       />
       {stepNotice !== null && <Notice tone="info">{stepNotice}</Notice>}
       {emptyReason !== null && <Notice tone="info">{emptyReason}</Notice>}
-      {marks.length > 0 && <MarkGrid marks={listedMarks} onPressMark={onStartMarking} />}
+      {marks.length > 0 && <MarkGrid marks={marks} onPressMark={onStartMarking} />}
       {spacerNotice !== null && <Notice tone="warning">{spacerNotice}</Notice>}
       {marks.length > 0 && onStartMarking && (
         <Button label="Start marking" icon="play" onPress={() => onStartMarking(0)} />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: BLOCK_GAP, marginTop: SPACING.md },

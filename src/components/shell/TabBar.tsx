@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
@@ -14,6 +14,9 @@ const TABS = [
   { name: 'styles', label: 'Styles', icon: 'shapes' },
   { name: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
+
+/** iOS has no accessibility trait for a tab, and VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -30,7 +33,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

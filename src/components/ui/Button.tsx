@@ -10,6 +10,7 @@ import {
   useButtonVariantStyles,
 } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +28,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   accessibilityLabel = label,
   onPress,
@@ -66,7 +67,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -2,6 +2,7 @@ import type { PropsWithChildren, Ref } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Text } from './Text';
@@ -32,6 +33,7 @@ export function FieldFrame({
 }: PropsWithChildren<FieldFrameProps>) {
   const styles = useStyles();
   const hasError = error !== undefined;
+  useErrorAnnouncement(error);
 
   return (
     <View ref={ref} collapsable={false}>

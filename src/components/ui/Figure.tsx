@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContentSize } from '@/hooks/useContentSize';
@@ -18,7 +19,7 @@ interface FigureProps {
 const LINE_HEIGHT_EM = 1.25;
 
 /** A number over its label, on a result card. */
-export function Figure({
+export const Figure = memo(function Figure({
   label,
   value,
   isAccented = false,
@@ -48,7 +49,7 @@ export function Figure({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { flexShrink: 1 },

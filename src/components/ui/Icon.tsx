@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
 import type { ColorRole } from '@/lib/theme/types';
@@ -12,9 +13,9 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const { colors, typeScale } = useTheme();
   return (
     <Ionicons aria-hidden name={name} size={Math.round(size * typeScale)} color={colors[color]} />
   );
-}
+});

@@ -7,6 +7,7 @@ import {
   useButtonVariantStyles,
 } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -18,7 +19,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   accessibilityLabel,
   onPress,
@@ -39,7 +40,7 @@ export function IconButton({
       <Icon name={icon} size={22} color={BUTTON_CONTENT_COLORS[variant]} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ minTouchSize }) => ({
   button: {

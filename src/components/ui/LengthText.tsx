@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
@@ -13,7 +14,7 @@ interface LengthTextProps extends Omit<TextProps, 'children'> {
 }
 
 /** A figure whose fraction or metric unit is set smaller, clear of the whole number. */
-export function LengthText({
+export const LengthText = memo(function LengthText({
   children,
   variant = 'figure',
   color = 'text',
@@ -38,6 +39,6 @@ export function LengthText({
       )}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });

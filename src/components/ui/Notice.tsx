@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { useTheme } from '@/providers/ThemeProvider';
 
@@ -24,8 +26,9 @@ interface NoticeProps {
   isOnCard?: boolean;
 }
 
-export function Notice({ tone, children, isOnCard = false }: NoticeProps) {
+export const Notice = memo(function Notice({ tone, children, isOnCard = false }: NoticeProps) {
   const { colors, outlineWidth } = useTheme();
+  useErrorAnnouncement(tone === 'error' ? children : undefined);
   const look = TONE_LOOKS[tone];
   const color = isOnCard ? look.onCard : look.content;
   const boxStyle = [
@@ -41,7 +44,7 @@ export function Notice({ tone, children, isOnCard = false }: NoticeProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useIsKeypadOpen } from '@/hooks/useIsKeypadOpen';
 import { useScrollToKeypadField } from '@/hooks/useScrollToKeypadField';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
@@ -11,10 +12,12 @@ export function ScreenScrollView({
   children,
 }: PropsWithChildren<{ footerHeight: number }>) {
   const { scrollViewRef, contentRef, scrollViewProps } = useScrollToKeypadField();
+  const isKeypadOpen = useIsKeypadOpen();
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      enabled={!isKeypadOpen}
       bottomOffset={footerHeight + SPACING.xl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

@@ -33,7 +33,7 @@ export function SearchField({
       <TextInput
         aria-label={accessibilityLabel}
         placeholder={placeholder}
-        placeholderTextColor={colors.mutedText}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.text}
         value={value}
         onChangeText={onChangeText}

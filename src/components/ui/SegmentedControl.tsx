@@ -4,6 +4,7 @@ import { createStylesHook } from '@/hooks/createStylesHook';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { useServices } from '@/providers/ServicesProvider';
 
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,7 +23,7 @@ interface SegmentedControlProps<Value> {
 
 const TRACK_INSET = 3;
 
-export function SegmentedControl<Value>({
+export const SegmentedControl = memoizeControl(function SegmentedControl<Value>({
   accessibilityLabel,
   segments,
   value,
@@ -64,7 +65,7 @@ export function SegmentedControl<Value>({
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, minTouchSize, outlineWidth }) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.field, backgroundColor: colors.sunken },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Status } from '@/lib/layout/results';
@@ -36,7 +37,11 @@ interface StatusBadgeProps {
   label?: string;
 }
 
-export function StatusBadge({ status, variant = 'tint', label }: StatusBadgeProps) {
+export const StatusBadge = memo(function StatusBadge({
+  status,
+  variant = 'tint',
+  label,
+}: StatusBadgeProps) {
   const { colors, outlineWidth } = useTheme();
   const look = STATUS_LOOKS[status];
   const { fill, content } = variant === 'tint' ? look.tint : look.solid;
@@ -57,7 +62,7 @@ export function StatusBadge({ status, variant = 'tint', label }: StatusBadgeProp
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { memo, Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
@@ -11,7 +11,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -31,4 +31,4 @@ export function Text({
       )}
     </NativeText>
   );
-}
+});

@@ -3,6 +3,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import type { ColorRole } from '@/lib/theme/types';
 
 import { Icon, type IconName } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +14,12 @@ interface TextButtonProps {
   icon?: IconName;
 }
 
-export function TextButton({ label, onPress, color = 'text', icon }: TextButtonProps) {
+export const TextButton = memoizeControl(function TextButton({
+  label,
+  onPress,
+  color = 'text',
+  icon,
+}: TextButtonProps) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
@@ -23,7 +29,7 @@ export function TextButton({ label, onPress, color = 'text', icon }: TextButtonP
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ minTouchSize }) => ({
   button: {

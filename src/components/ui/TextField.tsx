@@ -3,10 +3,12 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { FIELD_VALUE_HEIGHT } from '@/lib/theme/metrics';
+import { MIXED_NUMBER_SPACE } from '@/lib/theme/typography';
 import { useKeypadStore } from '@/providers/KeypadProvider';
 import { useTheme } from '@/providers/ThemeProvider';
 
 import { FieldFrame } from './FieldFrame';
+import { memoizeControl } from './memoizeControl';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -18,13 +20,17 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLengt
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
-export function TextField({
+/** Shown inside a mixed number. It is one character, so that the caret does not move. */
+const WIDE_SPACE = '\u2002';
+
+export const TextField = memoizeControl(function TextField({
   label,
   value,
   characterLimit,
   hint,
   error,
   ref,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -51,8 +57,9 @@ export function TextField({
         ref={inputRef}
         aria-label={label}
         accessibilityHint={error ?? hint}
-        value={value}
-        placeholderTextColor={colors.mutedText}
+        value={value.replace(MIXED_NUMBER_SPACE, `$1${WIDE_SPACE}`)}
+        onChangeText={(text) => onChangeText?.(text.replaceAll(WIDE_SPACE, ' '))}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.text}
         keyboardAppearance={keyboardAppearance}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
@@ -75,7 +82,7 @@ export function TextField({
       />
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: 0, paddingVertical: 4, outlineWidth: 0, outlineStyle: 'solid' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/metrics';
@@ -11,7 +12,7 @@ interface ValueRowProps {
 }
 
 /** A label with its value at the far end. The value drops to its own line when both do not fit. */
-export function ValueRow({ label, value, isOnCard = false }: ValueRowProps) {
+export const ValueRow = memo(function ValueRow({ label, value, isOnCard = false }: ValueRowProps) {
   return (
     <View accessible style={[styles.row, !isOnCard && styles.padded]}>
       <Text variant="detail" color={isOnCard ? 'cardMutedText' : 'mutedText'} style={styles.text}>
@@ -22,7 +23,7 @@ export function ValueRow({ label, value, isOnCard = false }: ValueRowProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

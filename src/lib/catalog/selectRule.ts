@@ -28,13 +28,12 @@ export function getRulesForRailType(catalog: Catalog, railType: RailType): CodeR
   return catalog.rules.filter((rule) => coversRailType(rule, railType));
 }
 
-/** The first of currentRuleId, defaultRuleId and DEFAULT_RULE_ID that exists and covers railType. */
+/** The first of preferredRuleIds that exists and covers railType, or else DEFAULT_RULE_ID. */
 export function selectRuleId(
   catalog: Catalog,
   railType: RailType,
-  currentRuleId: string,
-  defaultRuleId: string,
+  preferredRuleIds: string[],
 ): string {
   const ruleIds = getRulesForRailType(catalog, railType).map((rule) => rule.id);
-  return [currentRuleId, defaultRuleId].find((id) => ruleIds.includes(id)) ?? DEFAULT_RULE_ID;
+  return preferredRuleIds.find((id) => ruleIds.includes(id)) ?? DEFAULT_RULE_ID;
 }

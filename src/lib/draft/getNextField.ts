@@ -3,7 +3,8 @@ import type { LayoutDraft } from './layoutDraft';
 
 /** The main fields that change the result, in the order that Next visits them. */
 function getFieldOrder(draft: LayoutDraft, currentField: LayoutField): LayoutField[] {
-  const balusterFields: LayoutField[] = draft.styleId === null ? ['balusterWidth'] : [];
+  const balusterFields: LayoutField[] =
+    draft.styleId === null ? ['balusterWidth', 'narrowestWidth'] : [];
   if (draft.kind === 'treads') return ['rise', 'tread', 'treadCount', 'nosing', ...balusterFields];
 
   const fields: LayoutField[] = ['runLength'];

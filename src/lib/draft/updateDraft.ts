@@ -29,13 +29,16 @@ function getCountKey(draft: LayoutDraft): string {
 export function reconcileDraft(
   draft: LayoutDraft,
   catalog: Catalog,
-  defaultRuleId: string,
+  fallbackRuleIds: string[],
 ): LayoutDraft {
   const style = catalog.styles.find(({ id }) => id === draft.styleId);
   return {
     ...draft,
     ...(style ? getSizeFields(style) : { styleId: null }),
-    codeRuleId: selectRuleId(catalog, getRailType(draft.kind), draft.codeRuleId, defaultRuleId),
+    codeRuleId: selectRuleId(catalog, getRailType(draft.kind), [
+      draft.codeRuleId,
+      ...fallbackRuleIds,
+    ]),
   };
 }
 
@@ -47,9 +50,9 @@ export function updateDraft(
   draft: LayoutDraft,
   changes: Partial<LayoutDraft>,
   catalog: Catalog,
-  defaultRuleId: string,
+  fallbackRuleIds: string[],
 ): LayoutDraft {
-  const nextDraft = reconcileDraft({ ...draft, ...changes }, catalog, defaultRuleId);
+  const nextDraft = reconcileDraft({ ...draft, ...changes }, catalog, fallbackRuleIds);
   const isSameCount = getCountKey(nextDraft) === getCountKey(draft);
   return isSameCount ? nextDraft : { ...nextDraft, overrideCount: null };
 }

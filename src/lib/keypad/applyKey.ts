@@ -15,8 +15,8 @@ const MAX_TYPED_LENGTH = 16;
 
 const TRAILING_FRACTION = / ?\d+\/\d+$/;
 const TRAILING_UNIT = /(?:['"]| ?(?:mm|cm|m))$/;
-/** Feet and metres may be followed by inches and millimetres. */
-const TRAILING_MAJOR_UNIT = /(?:'|[\d ]m)$/;
+/** Feet, metres and centimetres may be followed by a smaller unit. */
+const TRAILING_MAJOR_UNIT = /(?:'|[\d ]m|cm)$/;
 
 function appendNumeral(text: string, numeral: string): string {
   if (TRAILING_MAJOR_UNIT.test(text)) return `${text} ${numeral}`;

@@ -16,6 +16,7 @@ export interface ThemeColors {
   shadow: string;
   text: string;
   mutedText: string;
+  placeholder: string;
   accent: string;
   onAccent: string;
   /** Behind field text that the next key replaces. */

@@ -56,10 +56,12 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** Size of a fraction relative to its whole number. */
 export const FRACTION_SCALE = 2 / 3;
 
+export const MIXED_NUMBER_SPACE = /(\d) (?=\d+\/\d)/g;
+
 /**
  * Keeps each length on one line, and widens the space of a mixed number: Barlow's is so narrow that
  * `1 1/2` reads as `11/2`.
  */
 export function typesetLengths(text: string): string {
-  return text.replace(/(\d) (?=\d+\/\d)/g, '$1\u00A0\u00A0').replace(/(\d) (?=mm\b)/g, '$1\u00A0');
+  return text.replace(MIXED_NUMBER_SPACE, '$1\u00A0\u00A0').replace(/(\d) (?=mm\b)/g, '$1\u00A0');
 }

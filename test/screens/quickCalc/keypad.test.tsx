@@ -9,6 +9,7 @@ import {
   pressControl,
   pressKeys,
   selectOption,
+  TAB_ROLE,
 } from '../../support/userActions';
 
 async function focusRun() {
@@ -70,11 +71,11 @@ test('Next closes the keypad after the last field', async () => {
 
 test('the keypad replaces the tab bar until it closes', async () => {
   await focusRun();
-  expect(screen.queryByRole('tab', { name: 'Job Book' })).toBeNull();
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Job Book' })).toBeNull();
 
   await pressControl('Done');
 
-  expect(screen.getByRole('tab', { name: 'Job Book' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Job Book' })).toBeOnTheScreen();
 });
 
 test('the keypad closes when its field leaves the form', async () => {

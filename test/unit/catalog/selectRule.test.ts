@@ -35,5 +35,5 @@ test.each([
     'irc-guard',
   ],
 ])('selectRuleId %s', (_, railType, currentRuleId, defaultRuleId, expected) => {
-  expect(selectRuleId(BUILT_IN_CATALOG, railType, currentRuleId, defaultRuleId)).toBe(expected);
+  expect(selectRuleId(BUILT_IN_CATALOG, railType, [currentRuleId, defaultRuleId])).toBe(expected);
 });

@@ -27,11 +27,11 @@ function buildDraft(overrides = {}, catalog = BUILT_IN_CATALOG) {
     runLength: typeInches('72'),
     ...overrides,
   };
-  return reconcileDraft(draft, catalog, DEFAULT_RULE_ID);
+  return reconcileDraft(draft, catalog, [DEFAULT_RULE_ID]);
 }
 
 const applyChanges = (draft, changes) =>
-  updateDraft(draft, changes, BUILT_IN_CATALOG, DEFAULT_RULE_ID);
+  updateDraft(draft, changes, BUILT_IN_CATALOG, [DEFAULT_RULE_ID]);
 
 describe('evaluateDraft', () => {
   test('an empty run is incomplete, not invalid', () => {
@@ -109,6 +109,17 @@ describe('updateDraft', () => {
     const draft = buildDraft({ kind: 'rake', codeRuleId: 'irc-stair-guard' });
 
     expect(applyChanges(draft, { kind: 'flat' }).codeRuleId).toBe(DEFAULT_RULE_ID);
+  });
+
+  test('a default rule that does not cover the rail gives way to the next fallback', () => {
+    const draft = buildDraft({ kind: 'rake', codeRuleId: 'irc-stair-guard' });
+
+    const nextDraft = updateDraft(draft, { kind: 'flat' }, BUILT_IN_CATALOG, [
+      'irc-stair-guard',
+      'canada',
+    ]);
+
+    expect(nextDraft.codeRuleId).toBe('canada');
   });
 
   test('a deleted style leaves its dimensions as a custom width', () => {

@@ -17,6 +17,7 @@ test.each([
   ['a digit cannot follow millimetres', '12 mm', digit('3'), '12 mm'],
   ['a digit after feet starts the inches', "6'", digit('3'), "6' 3"],
   ['a digit after metres starts the next part', '6 m', digit('2'), '6 m 2'],
+  ['a digit after centimetres starts the millimetres', '180 cm', digit('5'), '180 cm 5'],
   ['a digit is ignored past 16 characters', '1'.repeat(16), digit('1'), '1'.repeat(16)],
   ['a number takes one point', '1.5', POINT, '1.5'],
   ['a second unit replaces the first', '180 mm', unit('cm'), '180 cm'],

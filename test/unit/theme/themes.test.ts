@@ -16,6 +16,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
     'functionKey',
   ],
   mutedText: ['background', 'surface', 'sheet', 'sunken'],
+  placeholder: ['surface', 'sunken'],
   background: ['text'],
   currentMark: ['background', 'surface'],
   onAccent: ['accent'],

@@ -1,0 +1,46 @@
+import { useDeferredValue } from 'react';
+
+import { useQuickCalc } from '@/hooks/useQuickCalc';
+
+import { LayoutForm } from '../layoutForm/LayoutForm';
+import { KeypadResult } from '../result/KeypadResult';
+import { LiveResultCard } from '../result/LiveResultCard';
+import { TapeMarks } from '../result/TapeMarks';
+import { Button } from '../ui/Button';
+
+interface QuickCalcContentProps {
+  onSave: () => void;
+  onStartMarking: (index: number) => void;
+}
+
+export function QuickCalcContent({ onSave, onStartMarking }: QuickCalcContentProps) {
+  const editor = useQuickCalc();
+  // The marks render after the result card, so that a long list never delays a key press.
+  const markedEvaluation = useDeferredValue(editor.evaluation);
+
+  return (
+    <>
+      <LiveResultCard editor={editor} />
+      <LayoutForm editor={editor} />
+      {markedEvaluation.state === 'valid' && (
+        <>
+          <TapeMarks
+            layout={markedEvaluation.layout}
+            onChangeReference={(markReference) => editor.applyChanges({ markReference })}
+            onStartMarking={onStartMarking}
+          />
+          <Button
+            label="Save to project"
+            icon="bookmark-outline"
+            variant="secondary"
+            onPress={onSave}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+export function QuickCalcKeypadResult() {
+  return <KeypadResult evaluation={useQuickCalc().evaluation} />;
+}
