@@ -1,0 +1,62 @@
+import type { Backup } from '../../src/lib/backup/backupSchema';
+import { parseBackup } from '../../src/lib/backup/parseBackup';
+import { serializeBackup } from '../../src/lib/backup/serializeBackup';
+import { LIMITS } from '../../src/lib/jobs/limits';
+import { createSampleBackup } from '../sampleData/createSampleBackup';
+
+interface Fixture {
+  locale: string;
+  /** Restored through the app's own backup screen. */
+  backupText?: string;
+}
+
+const LONG_TEXT =
+  'Wraparound porch between the kitchen door and the lakeside stairs, upper level. ';
+
+export const SAMPLE_BACKUP_TEXT = createSampleBackup(12, 8);
+
+function createLongText(length: number): string {
+  return ''.padEnd(length, LONG_TEXT).trim();
+}
+
+function createLongTextBackup(backup: Backup): Backup {
+  const name = createLongText(LIMITS.nameLength);
+  const siteAddress = createLongText(LIMITS.addressLength);
+  const notes = createLongText(LIMITS.notesLength);
+  return {
+    ...backup,
+    styles: backup.styles.map((style) => ({ ...style, name })),
+    rules: backup.rules.map((rule) => ({ ...rule, name, citation: name })),
+    projects: backup.projects.map((project) => ({
+      ...project,
+      ...{ name, clientName: name, siteAddress, notes },
+      sections: project.sections.map((section) => ({
+        ...section,
+        ...{ label: name, notes, quantity: LIMITS.quantity },
+      })),
+    })),
+  };
+}
+
+function createMetricBackup(backup: Backup): Backup {
+  return { ...backup, settings: { ...backup.settings, units: 'metric', paperSize: 'a4' } };
+}
+
+function transformSample(transform: (backup: Backup) => Backup): string {
+  return serializeBackup(transform(parseBackup(SAMPLE_BACKUP_TEXT)));
+}
+
+export const FIXTURES = {
+  empty: { locale: 'en-US' },
+  sample: { locale: 'en-US', backupText: SAMPLE_BACKUP_TEXT },
+  shortJobs: { locale: 'en-US', backupText: createSampleBackup(6, 4) },
+  noSections: { locale: 'en-US', backupText: createSampleBackup(1, 0) },
+  longText: { locale: 'en-US', backupText: transformSample(createLongTextBackup) },
+  metric: { locale: 'en-AU', backupText: transformSample(createMetricBackup) },
+} satisfies Record<string, Fixture>;
+
+export type FixtureName = keyof typeof FIXTURES;
+
+export function getFixture(name: FixtureName): Fixture {
+  return FIXTURES[name];
+}

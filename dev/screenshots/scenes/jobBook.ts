@@ -1,0 +1,17 @@
+import { fillField, pressButton, selectOption } from '../steps';
+import type { Scene } from '../types';
+
+export const JOB_BOOK_SCENES: Scene[] = [
+  { name: 'job-book-empty', path: '/job-book', fixture: 'empty' },
+  { name: 'job-book-list', path: '/job-book' },
+  { name: 'job-book-long-text', path: '/job-book', fixture: 'longText' },
+  { name: 'job-book-archived', path: '/job-book', steps: [selectOption(/^Archived/)] },
+  { name: 'job-book-search', path: '/job-book', steps: [fillField('Search projects', 'deck')] },
+  {
+    name: 'job-book-no-matches',
+    path: '/job-book',
+    steps: [fillField('Search projects', 'gazebo')],
+  },
+  { name: 'job-book-sort-menu', path: '/job-book', steps: [pressButton('Sort projects')] },
+  { name: 'job-book-client', path: '/clients?name=Sample%20Client' },
+];

@@ -1,0 +1,38 @@
+import { enterValues, pressButton, scrollTo, waitForText } from '../steps';
+import type { Scene } from '../types';
+import {
+  FAILING_SECTION_ID,
+  FLAT_SECTION_ID,
+  PROJECT_ID,
+  RAKE_SECTION_ID,
+  TREADS_SECTION_ID,
+} from './sampleIds';
+
+const SECTION_PATH = `/sections/${FLAT_SECTION_ID}`;
+const NEW_SECTION_PATH = `/edit/section?projectId=${PROJECT_ID}`;
+const SPLIT_PATH = `/edit/split-run?projectId=${PROJECT_ID}`;
+
+export const SECTION_SCENES: Scene[] = [
+  { name: 'section-flat', path: SECTION_PATH },
+  {
+    name: 'section-details',
+    path: SECTION_PATH,
+    steps: [waitForText('Materials'), scrollTo('bottom')],
+  },
+  { name: 'section-rake', path: `/sections/${RAKE_SECTION_ID}` },
+  { name: 'section-treads', path: `/sections/${TREADS_SECTION_ID}` },
+  { name: 'section-fail', path: `/sections/${FAILING_SECTION_ID}` },
+  { name: 'section-long-text', path: SECTION_PATH, fixture: 'longText' },
+  { name: 'section-not-found', path: '/sections/missing' },
+  { name: 'section-menu', path: SECTION_PATH, steps: [pressButton('Section menu')] },
+  { name: 'section-move', path: `/edit/move-section?sectionId=${FLAT_SECTION_ID}` },
+  { name: 'section-editor-new', path: NEW_SECTION_PATH },
+  { name: 'section-editor-error', path: NEW_SECTION_PATH, steps: [pressButton('Save')] },
+  { name: 'section-editor-filled', path: `/edit/section?sectionId=${RAKE_SECTION_ID}` },
+  { name: 'split-run-empty', path: SPLIT_PATH },
+  {
+    name: 'split-run-result',
+    path: SPLIT_PATH,
+    steps: [enterValues({ 'Overall length': "24'", 'Longest opening': '72' })],
+  },
+];
