@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { evaluateDraft } from '@/lib/draft/evaluateDraft';
-import { evaluateSplitDraft, getSplitErrors } from '@/lib/draft/evaluateSplitDraft';
-import { createBayDraft, createSplitDraft, type SplitDraft } from '@/lib/draft/splitDraft';
+import { getSplitErrors } from '@/lib/draft/evaluateSplitDraft';
+import { createSplitDraft, type SplitDraft } from '@/lib/draft/splitDraft';
 import { sectionDetailsSchema } from '@/lib/jobs/sectionSchema';
 import type { SectionFields } from '@/lib/jobs/types';
+import { planSplit } from '@/lib/split/planSplit';
 
 import { useCatalog } from './useCatalog';
 import { type LayoutEditor, useLayoutEditor } from './useLayoutEditor';
@@ -26,14 +26,12 @@ export function useSplitForm(sections: SectionFields[]) {
   const { draft: layout, applyChanges } = useLayoutEditor(draft.layout, (nextLayout) =>
     changeDraft({ layout: nextLayout }),
   );
-  const evaluation = useMemo(() => evaluateSplitDraft(draft, settings), [draft, settings]);
-  const bayDraft = createBayDraft(layout, evaluation.state === 'valid' ? evaluation.split : null);
+  const { evaluation, bay } = useMemo(
+    () => planSplit({ ...draft, layout }, catalog, settings),
+    [draft, layout, catalog, settings],
+  );
   /** Its evaluation is that of one bay. */
-  const bayEditor: LayoutEditor = {
-    draft: layout,
-    evaluation: evaluateDraft(bayDraft, catalog, settings),
-    applyChanges,
-  };
+  const bayEditor: LayoutEditor = { draft: layout, evaluation: bay, applyChanges };
 
   return {
     draft,

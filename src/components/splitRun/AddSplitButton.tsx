@@ -45,7 +45,7 @@ export function AddSplitButton({ form, isSaving, onAdd }: AddSplitButtonProps) {
       quantity: evaluation.split.bayCount,
       balusterHeightMm: null,
       postCount: null,
-      notes: describeSplit(evaluation.input, evaluation.split, format).notes,
+      notes: describeSplit(evaluation, format).notes,
     });
   }
 

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
-import type { RunSplit, SplitInput } from '@/lib/layout/splitRun';
-import { describeSplit } from '@/lib/messages/describeSplit';
+import { describeSplit, REMEASURE_ADVICE } from '@/lib/messages/describeSplit';
+import type { MarkedSplit } from '@/lib/split/planSplit';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
 import { MarkGrid } from '../result/MarkGrid';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-export function PostMarks({ input, split }: { input: SplitInput; split: RunSplit }) {
-  const { postMarks, originLabel } = describeSplit(input, split, useSettings());
+export function PostMarks({ split }: { split: MarkedSplit }) {
+  const { postMarks, originLabel, stepNotice } = describeSplit(split, useSettings());
   return (
     <View style={styles.container}>
       <View>
@@ -19,9 +19,10 @@ export function PostMarks({ input, split }: { input: SplitInput; split: RunSplit
         </Text>
         <Text variant="detail" color="mutedText">{`To each post’s center, ${originLabel}`}</Text>
       </View>
+      {stepNotice !== null && <Notice tone="info">{stepNotice}</Notice>}
       <MarkGrid marks={postMarks.map((text) => ({ text, detail: null }))} />
       <Notice tone="info">
-        These marks are saved in the section’s notes. Measure each bay again once the posts are set.
+        {`These marks are saved in the section’s notes. ${REMEASURE_ADVICE}`}
       </Notice>
     </View>
   );

@@ -14,6 +14,7 @@ import { useCardContentWidth } from '../result/Elevation';
 import { Card } from '../ui/Card';
 import { DrawingView } from '../ui/DrawingView';
 import { Figure } from '../ui/Figure';
+import { Notice } from '../ui/Notice';
 import { BayHeadline } from './BayHeadline';
 import { BayWarnings } from './BayWarnings';
 
@@ -34,7 +35,7 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
   const width = useCardContentWidth();
   const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen(), form.draft.layout.kind);
   const result = evaluation.state === 'valid' ? evaluation : null;
-  const description = result && describeSplit(result.input, result.split, format);
+  const description = result && describeSplit(result, format);
   const drawing = buildSplitElevation(result?.split ?? ILLUSTRATED_SPLIT, {
     width,
     format,
@@ -71,6 +72,11 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
           />
         ))}
       </View>
+      {description?.countNotices.map((text) => (
+        <Notice key={text} tone="info" isOnCard>
+          {text}
+        </Notice>
+      ))}
       {bay.state === 'valid' && <BayWarnings layout={bay.layout} />}
     </Card>
   );

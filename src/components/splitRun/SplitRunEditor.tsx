@@ -50,9 +50,7 @@ export function SplitRunEditor({ project, sections }: ProjectWithSections) {
         selectTextOnFocus
         onChangeText={(label) => changeDraft({ label })}
       />
-      {evaluation.state === 'valid' && (
-        <PostMarks input={evaluation.input} split={evaluation.split} />
-      )}
+      {evaluation.state === 'valid' && <PostMarks split={evaluation} />}
     </Screen>
   );
 }

@@ -21,7 +21,12 @@ export interface TapeMarks {
 const OFFSET_IN_WIDTHS: Record<MarkReference, number> = { nearEdge: -0.5, center: 0, farEdge: 0.5 };
 
 /** Halving 1/32" falls below this, so it bounds the step in both unit systems. */
-const MIN_STEP_MM = FINEST_STEP_MM.metric;
+export const MIN_STEP_MM = FINEST_STEP_MM.metric;
+
+/** From a baluster's center to its mark, along the rail. */
+export function getMarkOffsetMm(layout: ValidLayout, markReference: MarkReference): number {
+  return OFFSET_IN_WIDTHS[markReference] * toAlongRail(layout.balusterWidthMm, layout.angleDeg);
+}
 
 /** Marks along the rail from the left (lower) post face, or from the cut end of a bracketed rail. */
 export function getTapeMarks(
@@ -29,8 +34,7 @@ export function getTapeMarks(
   options: MarkOptions & { bracketAllowanceMm?: number },
 ): TapeMarks {
   const { stepMm, markReference, bracketAllowanceMm = 0 } = options;
-  const widthMm = toAlongRail(layout.balusterWidthMm, layout.angleDeg);
-  const offsetMm = OFFSET_IN_WIDTHS[markReference] * widthMm - bracketAllowanceMm;
+  const offsetMm = getMarkOffsetMm(layout, markReference) - bracketAllowanceMm;
   return roundMarks(layout, offsetMm, stepMm, (centersMm) =>
     measureRailOpenings(layout, centersMm),
   );

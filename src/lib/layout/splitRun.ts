@@ -25,8 +25,8 @@ export interface RunSplit {
 
 export type SplitResult = { ok: true; split: RunSplit } | { ok: false; error: SplitError };
 
-/** Divides a run into the fewest equal bays. */
-export function splitRun(input: SplitInput): SplitResult {
+/** Divides a run into the fewest equal bays, and no fewer than `minBayCount`. */
+export function splitRun(input: SplitInput, minBayCount = 1): SplitResult {
   const error = validateInput(input);
   if (error) return { ok: false, error };
 
@@ -34,7 +34,10 @@ export function splitRun(input: SplitInput): SplitResult {
   const overallMm = toAlongRail(getHorizontalRunMm(input.overallLengthMm, input.rake), angleDeg);
   const postMm = toAlongRail(input.postWidthMm, angleDeg);
   const outerCentersMm = overallMm - postMm;
-  const bayCount = Math.max(1, countSteps(outerCentersMm, input.maxOpeningMm + postMm, 'up'));
+  const bayCount = Math.max(
+    minBayCount,
+    countSteps(outerCentersMm, input.maxOpeningMm + postMm, 'up'),
+  );
   if (bayCount > MAX_BAY_COUNT)
     return { ok: false, error: { field: 'maxOpening', code: 'tooManyBays' } };
 

@@ -13,9 +13,9 @@ import {
   selectOption,
 } from '../../support/userActions';
 
-async function openSplitRun(sectionOverrides = []) {
+async function openSplitRun(sectionOverrides = [], units = 'metric') {
   const stores = await openStores();
-  await updateSettings(stores.database, { units: 'metric' });
+  await updateSettings(stores.database, { units });
   const getUrl = ({ projectId }) => `/edit/split-run?projectId=${projectId}`;
   return renderWithProject(getUrl, sectionOverrides, stores);
 }
@@ -62,6 +62,26 @@ describe('6230 mm with 40 mm posts and openings up to 1830 mm', () => {
       },
     ]);
   });
+});
+
+test('post marks that are finer than the tape setting say so', async () => {
+  await openSplitRun([], 'imperial');
+
+  await enterRun('312', '3 1/2', '72');
+
+  expect(screen.getByText(/^Posts are marked to 1\/32"/)).toBeOnTheScreen();
+});
+
+test('an extra baluster is announced and saved', async () => {
+  const { readSections } = await openSplitRun([], 'imperial');
+  await enterRun('368 3/8', '3 1/2', '72');
+  expect(screen.getByText(/^One extra baluster a bay/)).toBeOnTheScreen();
+
+  await pressControl('Add 5 bays to project');
+
+  expect(await readSections()).toMatchObject([
+    { snapshot: { balusterCount: 13 }, notes: expect.stringContaining('One extra baluster') },
+  ]);
 });
 
 test('takes the baluster and the rule of the previous section, but not its spacing', async () => {
