@@ -38,6 +38,7 @@ export function useSplitForm(sections: SectionFields[]) {
     evaluation,
     errors: getSplitErrors(evaluation, areEmptyFieldsErrors),
     bayEditor,
+    balusterHeightMm: sections.at(-1)?.balusterHeightMm ?? null,
     labelRef,
     labelError: sectionDetailsSchema.shape.label.safeParse(draft.label).error?.issues[0]?.message,
     isEdited: draft !== initialDraft,

@@ -43,7 +43,7 @@ export function AddSplitButton({ form, isSaving, onAdd }: AddSplitButtonProps) {
       ...bayEditor.evaluation.spec,
       label: draft.label,
       quantity: evaluation.split.bayCount,
-      balusterHeightMm: null,
+      balusterHeightMm: form.balusterHeightMm,
       postCount: null,
       notes: describeSplit(evaluation, format).notes,
     });

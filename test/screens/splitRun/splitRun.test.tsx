@@ -98,6 +98,15 @@ test('takes the baluster and the rule of the previous section, but not its spaci
   });
 });
 
+test('takes the baluster height of the previous section', async () => {
+  const { readSections } = await openSplitRun([{ balusterHeightMm: 810 }]);
+  await enterRun('6230', '40', '1830');
+
+  await pressControl('Add 4 bays to project');
+
+  expect((await readSections())[1].balusterHeightMm).toBe(810);
+});
+
 test('a rake measured level is added with its run along the slope', async () => {
   const { readSections } = await openSplitRun();
   await enterRun('4100', '100', '1800');
