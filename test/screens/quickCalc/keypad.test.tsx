@@ -35,12 +35,12 @@ test('typing replaces the text of a filled field', async () => {
   expect(screen.getByLabelText('Post width')).toHaveDisplayValue('5 1/2');
 });
 
-test('feet and inches give the same layout as inches', async () => {
+test('the ft key takes a run in feet and inches', async () => {
   await focusRun();
 
-  await pressKeys('5', 'ft', '1', '2');
+  await pressKeys('5', 'ft', '7');
 
-  expect(screen.getByLabelText('Clear gap: 3 3/4"')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Drawing of 12 balusters, 67"')).toBeOnTheScreen();
 });
 
 test('the bar above the keypad shows the live result', async () => {
