@@ -22,6 +22,12 @@ export function useSplitForm(sections: SectionFields[]) {
   const [areEmptyFieldsErrors, setEmptyFieldsErrors] = useState(false);
   const labelRef = useRef<Pick<TextInput, 'focus'>>(null);
   const changeDraft = (changes: Partial<SplitDraft>) => setDraft({ ...draft, ...changes });
+  /** A manual count applies to one bay length, so a change to the run drops it. */
+  const changeRun = (changes: Partial<SplitDraft>) =>
+    changeDraft({
+      ...changes,
+      layout: { ...draft.layout, ...changes.layout, overrideCount: null },
+    });
 
   const { draft: layout, applyChanges } = useLayoutEditor(draft.layout, (nextLayout) =>
     changeDraft({ layout: nextLayout }),
@@ -43,6 +49,7 @@ export function useSplitForm(sections: SectionFields[]) {
     labelError: sectionDetailsSchema.shape.label.safeParse(draft.label).error?.issues[0]?.message,
     isEdited: draft !== initialDraft,
     changeDraft,
+    changeRun,
     flagEmptyFields: () => setEmptyFieldsErrors(true),
   };
 }

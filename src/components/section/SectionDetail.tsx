@@ -56,7 +56,7 @@ export function SectionDetail({ section }: { section: SavedSection }) {
         </Text>
       </View>
       {evaluation.ok ? (
-        <SectionResult section={section} layout={evaluation.layout} />
+        <SectionResult section={section} layout={evaluation.layout} onEdit={editSection} />
       ) : (
         <InvalidSectionCard error={evaluation.error} onEdit={editSection} />
       )}

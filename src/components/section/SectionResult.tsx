@@ -12,16 +12,18 @@ import { describeSectionMaterials } from '@/lib/messages/describeSectionMaterial
 
 import { ResultCard } from '../result/ResultCard';
 import { TapeMarks } from '../result/TapeMarks';
+import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ValueRow } from '../ui/ValueRow';
 
 interface SectionResultProps {
   section: SavedSection;
   layout: EvaluatedLayout;
+  onEdit: () => void;
 }
 
 /** A saved section's result, marks and inputs. Render it in a `Screen`, which spaces its blocks. */
-export function SectionResult({ section, layout }: SectionResultProps) {
+export function SectionResult({ section, layout, onEdit }: SectionResultProps) {
   const router = useRouter();
   const format = useSettings();
   const { runWrite } = useWrite(updateSection);
@@ -38,6 +40,14 @@ export function SectionResult({ section, layout }: SectionResultProps) {
   return (
     <>
       <ResultCard layout={layout} />
+      {layout.result.isTight && (
+        <Button
+          label="Edit to make more room"
+          icon="create-outline"
+          variant="secondary"
+          onPress={onEdit}
+        />
+      )}
       <TapeMarks
         layout={layout}
         balusterHeightMm={section.balusterHeightMm}

@@ -8,7 +8,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 
 /** The measurements of the run. Render it in a `Screen`, which spaces its blocks. */
 export function SplitFields({ form }: { form: SplitForm }) {
-  const { draft, errors, changeDraft } = form;
+  const { draft, errors, changeRun } = form;
   const { draft: layout, applyChanges } = form.bayEditor;
   const isRake = layout.kind === 'rake';
   const slopeField = layout.angle === null ? 'rise' : 'angle';
@@ -29,7 +29,7 @@ export function SplitFields({ form }: { form: SplitForm }) {
         hint="Outside of post to outside of post"
         value={draft.overallLength}
         error={errors.overallLength}
-        onChange={(overallLength) => changeDraft({ overallLength })}
+        onChange={(overallLength) => changeRun({ overallLength })}
       />
       {isRake && (
         <SegmentedControl
@@ -46,7 +46,7 @@ export function SplitFields({ form }: { form: SplitForm }) {
           label="Post width"
           value={layout.postWidth}
           error={errors.postWidth}
-          onChange={(postWidth) => applyChanges({ postWidth })}
+          onChange={(postWidth) => changeRun({ layout: { ...layout, postWidth } })}
         />
         <LengthField
           name="maxOpening"
@@ -56,7 +56,7 @@ export function SplitFields({ form }: { form: SplitForm }) {
           hint={isRake ? 'Between posts, on the slope' : 'Clear, between posts'}
           value={draft.maxOpening}
           error={errors.maxOpening}
-          onChange={(maxOpening) => changeDraft({ maxOpening })}
+          onChange={(maxOpening) => changeRun({ maxOpening })}
         />
       </FieldRow>
       {isRake && <SlopeFields value={layout} errors={errors} onChange={applyChanges} />}

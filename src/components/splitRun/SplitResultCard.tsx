@@ -15,6 +15,7 @@ import { Card } from '../ui/Card';
 import { DrawingView } from '../ui/DrawingView';
 import { Figure } from '../ui/Figure';
 import { Notice } from '../ui/Notice';
+import { BayCountControls } from './BayCountControls';
 import { BayHeadline } from './BayHeadline';
 import { BayWarnings } from './BayWarnings';
 
@@ -78,6 +79,7 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
         </Notice>
       ))}
       {bay.state === 'valid' && <BayWarnings layout={bay.layout} />}
+      <BayCountControls editor={form.bayEditor} />
     </Card>
   );
 }

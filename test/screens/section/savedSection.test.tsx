@@ -64,6 +64,18 @@ test('an edit shows on the section screen', async () => {
   expect(screen.getByLabelText('Balusters: 11')).toBeOnTheScreen();
 });
 
+test('a tight section leads to the button that adds a baluster', async () => {
+  await openSection({ inputs: buildFlatInputs({ runLengthMm: inchesToMm(69.25) }) });
+  expect(screen.getByText(/^Tight: /)).toBeOnTheScreen();
+
+  await pressControl('Edit to make more room');
+  await pressControl('Add a baluster');
+  await pressControl('Save');
+
+  expect(screen.getByLabelText('Balusters: 13')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Tight: |more room/)).toBeNull();
+});
+
 test('closing an edited section asks first', async () => {
   await openSection();
   await pressControl('Edit');

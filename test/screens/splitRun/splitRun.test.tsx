@@ -84,6 +84,39 @@ test('an extra baluster is announced and saved', async () => {
   ]);
 });
 
+describe('a baluster added to tight bays', () => {
+  async function addBaluster() {
+    const app = await openSplitRun([], 'imperial');
+    await enterRun('149', '3 1/2', '72');
+    await pressControl('Add a baluster to each bay');
+    return app;
+  }
+
+  test('is saved', async () => {
+    const { readSections } = await addBaluster();
+
+    await pressControl('Add 2 bays to project');
+
+    expect((await readSections())[0].snapshot.balusterCount).toBe(13);
+  });
+
+  test('can be taken back', async () => {
+    await addBaluster();
+
+    await pressControl('Reset');
+
+    expect(screen.getByText('12 balusters a bay, 24 in all')).toBeOnTheScreen();
+  });
+
+  test('is dropped when the run changes', async () => {
+    await addBaluster();
+
+    await enterText('Overall length', '140');
+
+    expect(screen.getByText('12 balusters a bay, 24 in all')).toBeOnTheScreen();
+  });
+});
+
 test('takes the baluster and the rule of the previous section, but not its spacing', async () => {
   const previous = { baluster: buildCustomChoice(20), codeRuleId: 'canada' };
   const inputs = buildFlatInputs({ fixedOnCenterMm: 110, overrideCount: 16 });
