@@ -1,5 +1,8 @@
 import { useContentSize } from '@/hooks/useContentSize';
+import { useSectionLayout } from '@/hooks/useSectionLayout';
+import { useSettings } from '@/hooks/useSettings';
 import type { SavedSection } from '@/lib/jobs/types';
+import { describePassCaveat } from '@/lib/messages/describePassCaveat';
 import { formatCount } from '@/lib/messages/formatCount';
 
 import { Card } from '../ui/Card';
@@ -18,6 +21,8 @@ export function SectionCheckRow({ section, isSelected, onToggle }: SectionCheckR
   const { status, balusterCount } = section.snapshot;
   const quantitySuffix = section.quantity > 1 ? ` ×\u00A0${section.quantity}` : '';
   const count = `${formatCount(balusterCount, 'baluster')}${quantitySuffix}`;
+  const caveat = describePassCaveat(useSectionLayout(section), useSettings());
+  const detail = caveat === null ? count : `${count}\n${caveat}`;
 
   return (
     <Card isPadded={false}>
@@ -25,7 +30,7 @@ export function SectionCheckRow({ section, isSelected, onToggle }: SectionCheckR
         role="checkbox"
         aria-checked={isSelected}
         title={section.label}
-        detail={status === 'invalid' ? 'Could not be laid out' : count}
+        detail={status === 'invalid' ? 'Could not be laid out' : detail}
         leading={
           <Icon
             name={isSelected ? 'checkbox' : 'square-outline'}

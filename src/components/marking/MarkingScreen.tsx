@@ -8,6 +8,7 @@ import type { MarkingSubject } from '@/lib/marking/markingSubject';
 import { describeMarking, describePosition } from '@/lib/messages/describeMarking';
 
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { FailureBanner } from './FailureBanner';
 import { type MarkingAction, MarkingButtons } from './MarkingButtons';
 import { MarkingFinish } from './MarkingFinish';
@@ -77,6 +78,11 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
       footer={footer}
     >
       {marking.failureReason !== null && <FailureBanner reason={marking.failureReason} />}
+      {marking.passCaveat !== null && (
+        <Text variant="label" color="warningText" align="center">
+          {marking.passCaveat}
+        </Text>
+      )}
       {mark ? (
         <MarkView marking={marking} mark={mark} index={index} />
       ) : (

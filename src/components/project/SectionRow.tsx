@@ -5,6 +5,7 @@ import { useContentSize } from '@/hooks/useContentSize';
 import { useSectionLayout } from '@/hooks/useSectionLayout';
 import { useSettings } from '@/hooks/useSettings';
 import type { SavedSection } from '@/lib/jobs/types';
+import { describePassCaveat } from '@/lib/messages/describePassCaveat';
 import { describeSectionSummary } from '@/lib/messages/describeProject';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -29,7 +30,9 @@ export function SectionRow({ section, isFirst, isLast, onPress, onShowMenu }: Se
   const styles = useStyles();
   const { isCompact } = useContentSize();
   const layout = useSectionLayout(section);
-  const summary = describeSectionSummary(layout, section.quantity, useSettings());
+  const format = useSettings();
+  const summary = describeSectionSummary(layout, section.quantity, format);
+  const caveat = describePassCaveat(layout, format);
   const status = layout?.result.status ?? 'invalid';
   const badge = <StatusBadge status={status} />;
   const quantityLabel = section.quantity > 1 && `quantity ${section.quantity}`;
@@ -37,7 +40,9 @@ export function SectionRow({ section, isFirst, isLast, onPress, onShowMenu }: Se
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
       <Touchable
-        aria-label={[section.label, quantityLabel, summary, status].filter(Boolean).join(', ')}
+        aria-label={[section.label, quantityLabel, summary, caveat, status]
+          .filter(Boolean)
+          .join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onShowMenu}
         onPress={onPress}
@@ -50,6 +55,11 @@ export function SectionRow({ section, isFirst, isLast, onPress, onShowMenu }: Se
           <Text variant="detail" color="mutedText">
             {summary}
           </Text>
+          {caveat !== null && (
+            <Text variant="label" color="warningText">
+              {caveat}
+            </Text>
+          )}
           {isCompact && <View style={styles.stackedBadge}>{badge}</View>}
         </View>
         {!isCompact && badge}

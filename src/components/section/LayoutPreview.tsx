@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/hooks/useSettings';
 import type { EvaluatedLayout } from '@/lib/catalog/types';
 import { buildElevation } from '@/lib/drawing/buildElevation';
+import { describePassCaveat } from '@/lib/messages/describePassCaveat';
 import { describeRun } from '@/lib/messages/describeRun';
 import { formatCount } from '@/lib/messages/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
@@ -18,6 +19,7 @@ const THUMBNAIL_WIDTH = 72;
 export function LayoutPreview({ layout }: { layout: EvaluatedLayout }) {
   const format = useSettings();
   const { result, style } = layout;
+  const caveat = describePassCaveat(layout, format);
   const drawing = buildElevation(layout, { width: THUMBNAIL_WIDTH, format, variant: 'thumbnail' });
 
   return (
@@ -33,6 +35,11 @@ export function LayoutPreview({ layout }: { layout: EvaluatedLayout }) {
         <Text variant="detail" color="cardMutedText">
           {`${describeRun(layout, format)} · ${style?.name ?? 'Custom width'}`}
         </Text>
+        {caveat !== null && (
+          <Text variant="label" color="cardAccent">
+            {caveat}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -2,6 +2,7 @@ import type { EvaluatedLayout } from '../catalog/types';
 import type { LengthFormat } from '../length/units';
 import type { MarkingSubject } from '../marking/markingSubject';
 import { describeMarks } from './describeMarks';
+import { describePassCaveat } from './describePassCaveat';
 import { describeResult } from './describeResult';
 import type { MarksDescription } from './types';
 
@@ -11,6 +12,7 @@ export interface Marking extends MarksDescription {
   caption: string;
   /** Null when the layout passes. */
   failureReason: string | null;
+  passCaveat: string | null;
   /** Null unless the marks repeat on several treads. */
   treadNotice: string | null;
   finishTitle: string;
@@ -38,6 +40,7 @@ export function describeMarking(subject: MarkingSubject, format: LengthFormat): 
     layout,
     caption: `${description.referenceLabel}, ${description.originLabel}`,
     failureReason: status === 'fail' ? reason : null,
+    passCaveat: describePassCaveat(layout, format),
     treadNotice: treadCount > 1 ? `Same marks on all ${treadCount} treads` : null,
     finishTitle: markCount === 1 ? 'Mark made' : `All ${markCount} marks made`,
     finishMessage: finishSentences.filter(Boolean).join(' '),

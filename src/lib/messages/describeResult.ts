@@ -1,11 +1,9 @@
 import type { EvaluatedLayout } from '../catalog/types';
-import { getSectionMarks } from '../layout/getTapeMarks';
-import type { ValidSectionResult } from '../layout/results';
 import { formatLimit } from '../length/formatLength';
-import { getTapeStepMm, type LengthFormat } from '../length/units';
+import type { LengthFormat } from '../length/units';
 import { describeFigures } from './describeFigures';
 import { describeStairNotices } from './describeStairNotices';
-import { describeTight, describeUnmarkable } from './describeTightness';
+import { describeTight, describeUnmarkable, isUnmarkable } from './describeTightness';
 import { describeExcess } from './formatOpening';
 import type { ResultDescription } from './types';
 
@@ -44,11 +42,4 @@ function describeVerdict(
 
   const subject = result.balusterCount === 0 ? 'The opening is' : 'Baluster gaps are';
   return { reason: `${subject} under ${formatLimit(maxOpeningMm, format.units)}`, citation };
-}
-
-function isUnmarkable(result: ValidSectionResult, format: LengthFormat): boolean {
-  // Rounding at the finest step moves an opening by less than the tight margin.
-  if (!result.isTight || result.balusterCount === 0) return false;
-  const options = { stepMm: getTapeStepMm(format), markReference: result.inputs.markReference };
-  return getSectionMarks(result, options).marksMm.length === 0;
 }

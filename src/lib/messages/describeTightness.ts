@@ -1,12 +1,20 @@
+import { getSectionMarks } from '../layout/getTapeMarks';
 import { TIGHT_MARGIN_MM } from '../layout/limits';
 import type { ValidSectionResult } from '../layout/results';
 import { formatLength } from '../length/formatLength';
 import { isAtMost } from '../length/tolerance';
-import type { Units } from '../length/units';
+import { getTapeStepMm, type LengthFormat, type Units } from '../length/units';
 
 export function describeTight(result: ValidSectionResult, units: Units): string {
   const margin = formatLength(TIGHT_MARGIN_MM, { units, precision: 16 }, 'up');
   return `Tight: within ${margin} of the limit. ${describeRemedy(result)} for more room.`;
+}
+
+export function isUnmarkable(result: ValidSectionResult, format: LengthFormat): boolean {
+  // Rounding at the finest step moves an opening by less than the tight margin.
+  if (!result.isTight || result.balusterCount === 0) return false;
+  const options = { stepMm: getTapeStepMm(format), markReference: result.inputs.markReference };
+  return getSectionMarks(result, options).marksMm.length === 0;
 }
 
 export function describeUnmarkable(result: ValidSectionResult): string {
