@@ -5,6 +5,10 @@ import { formatDate } from '@/lib/pdf/formatDate';
 import { LoadingState, ReadErrorState } from '../ui/QueryStates';
 import { ContentsCard } from './ContentsCard';
 
+/** The share sheet does not report whether it was canceled. */
+const UNSENT_FILE_NOTE =
+  'It protects your jobs only once you have saved or sent it off this phone.';
+
 export function BackupStatus() {
   const lastBackup = useLastBackup();
   const counts = useDataCounts();
@@ -14,8 +18,9 @@ export function BackupStatus() {
   if (lastBackup.isPending || counts.isPending) return <LoadingState />;
   return (
     <ContentsCard
-      label="Last backup"
+      label="Last backup file made"
       headline={lastBackup.data ? formatDate(new Date(lastBackup.data.createdAt)) : 'None yet'}
+      note={lastBackup.data ? UNSENT_FILE_NOTE : undefined}
       countsLabel="On this phone now"
       counts={counts.data}
     />

@@ -10,12 +10,13 @@ import { Text } from '../ui/Text';
 interface ContentsCardProps {
   label: string;
   headline: string;
+  note?: string;
   counts: { projectCount: number; sectionCount: number };
   countsLabel: string;
 }
 
 /** A backup's date over the size of a job book. */
-export function ContentsCard({ label, headline, counts, countsLabel }: ContentsCardProps) {
+export function ContentsCard({ label, headline, note, counts, countsLabel }: ContentsCardProps) {
   return (
     <Card variant="result" style={styles.card}>
       <View accessible>
@@ -25,6 +26,11 @@ export function ContentsCard({ label, headline, counts, countsLabel }: ContentsC
         <Text variant="figureLarge" color="cardAccent">
           {headline}
         </Text>
+        {note !== undefined && (
+          <Text variant="detail" color="cardText">
+            {note}
+          </Text>
+        )}
       </View>
       <Divider color="cardBorder" />
       <View>

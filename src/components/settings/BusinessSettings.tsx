@@ -10,7 +10,7 @@ export function BusinessSettings() {
   const router = useRouter();
   const { data: lastBackup, isSuccess } = useLastBackup();
   const backupDetail = lastBackup
-    ? `Last backup ${formatDate(new Date(lastBackup.createdAt))}`
+    ? `Last file made ${formatDate(new Date(lastBackup.createdAt))}`
     : 'No backup yet';
 
   return (

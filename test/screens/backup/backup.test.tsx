@@ -65,6 +65,16 @@ describe('back up', () => {
     expect(screen.getByText(formatDate(new Date()))).toBeOnTheScreen();
   });
 
+  test('says that the file protects nothing until it leaves the phone', async () => {
+    await openBackupScreen(seedOneProject);
+
+    await pressControl('Back up now');
+
+    expect(
+      screen.getByText(/only once you have saved or sent it off this phone/),
+    ).toBeOnTheScreen();
+  });
+
   test('without sharing, says that the file is only on this phone', async () => {
     const { services } = await openBackupScreen(seedOneProject);
     services.sharing.isAvailable.mockResolvedValue(false);
