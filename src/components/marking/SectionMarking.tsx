@@ -1,4 +1,5 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useMemo, useState } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
@@ -16,6 +17,7 @@ interface SectionMarkingProps {
 /** Moves through the project's sections within one screen, so the modal stays presented. */
 export function SectionMarking({ initialSection, indexParam }: SectionMarkingProps) {
   const router = useRouter();
+  const navigation = useNavigation();
   const catalog = useCatalog();
   const [section, setSection] = useState(initialSection);
   const subject = useMemo(() => createSectionSubject(section, catalog), [section, catalog]);
@@ -23,11 +25,20 @@ export function SectionMarking({ initialSection, indexParam }: SectionMarkingPro
   const sections = useProjectWithSections(projectId).data?.sections;
   const next = sections?.find(({ sortOrder }) => sortOrder > section.sortOrder);
 
+  /** The section screen below follows, so that Close and Android's back button land on `nextSection`. */
+  function selectSection(nextSection: Section) {
+    setSection(nextSection);
+    const routeBelow = navigation.getState()?.routes.at(-2);
+    if (routeBelow?.name !== 'sections/[sectionId]') return;
+    const action = CommonActions.setParams({ sectionId: nextSection.id });
+    navigation.dispatch({ ...action, source: routeBelow.key });
+  }
+
   return (
     <MarkingScreen
       subject={subject}
       indexParam={indexParam}
-      nextSection={next && { label: next.label, onSelect: () => setSection(next) }}
+      nextSection={next && { label: next.label, onSelect: () => selectSection(next) }}
       onDone={() => router.dismissTo({ pathname: '/projects/[projectId]', params: { projectId } })}
     />
   );

@@ -5,6 +5,7 @@ import { updateSettings } from '@/lib/database/settings';
 
 import { buildFlatInputs } from '../../support/layoutBuilders';
 import { renderApp } from '../../support/renderApp';
+import { renderWithProject } from '../../support/renderWithProject';
 import { pressControl } from '../../support/userActions';
 import {
   expectMark,
@@ -154,6 +155,19 @@ describe('the finish', () => {
 
     expectMark('Mark 1 of 6', '4 5/8"');
     expect(screen.getByText('Side')).toBeOnTheScreen();
+  });
+
+  test('Close after Next section lands on that section', async () => {
+    const getUrl = ({ sectionId }) => `/sections/${sectionId}`;
+    const { sections } = await renderWithProject(getUrl, twoSections);
+    await pressControl(/^Mark 13: /);
+    await pressControl('Finish');
+    await pressAfterPause('Next section');
+
+    await pressControl('Close');
+
+    expect(screen).toHavePathname(`/sections/${sections[1].id}`);
+    expect(await screen.findByLabelText('Balusters: 6')).toBeOnTheScreen();
   });
 
   test('Done after the last section opens the project', async () => {
