@@ -9,7 +9,13 @@ import {
 } from '../../support/jobBookActions';
 import { buildFlatInputs } from '../../support/layoutBuilders';
 import { changeAppState } from '../../support/renderApp';
-import { advanceTime, enterText, pressControl, selectOption } from '../../support/userActions';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressControl,
+  selectOption,
+} from '../../support/userActions';
 
 const DECK = {
   name: 'Back deck',
@@ -50,6 +56,21 @@ describe('the list', () => {
 
     expect(screen.getByText('1 FAILS')).toBeOnTheScreen();
     expect(screen.queryByText('PASS')).toBeNull();
+  });
+
+  test('says when it cannot be read, and loads on Retry', async () => {
+    const { connection, restartApp } = await renderJobBook([DECK]);
+    await restartApp();
+    const read = jest
+      .spyOn(connection, 'getAllAsync')
+      .mockRejectedValue(new Error('Disk I/O error'));
+    await openTab(/Job Book/);
+    expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+    read.mockRestore();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Back deck')).toBeOnTheScreen();
   });
 
   test('updates its dates when the app returns the next day', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createStyle, updateStyle } from '@/lib/database/customStyles';
+
 import {
   getProjectNames,
   getSectionLabels,
@@ -9,7 +11,9 @@ import {
   renderProject,
   runAccessibilityAction,
 } from '../../support/jobBookActions';
-import { buildFlatInputs } from '../../support/layoutBuilders';
+import { buildStyle, seedProject } from '../../support/jobBuilders';
+import { buildFlatInputs, buildStyleChoice } from '../../support/layoutBuilders';
+import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime, enterText, pressControl } from '../../support/userActions';
 
@@ -66,6 +70,33 @@ test('long notes expand on request', async () => {
   expect(screen.getByText(notes)).not.toHaveProp('numberOfLines');
 });
 
+describe('an invalid section', () => {
+  /** Twenty balusters no longer fit the gate once their style is 100 mm wide. */
+  async function renderWithInvalidGate() {
+    const { services, database } = await openStores();
+    const style = await createStyle(database, buildStyle());
+    const inputs = buildFlatInputs({ overrideCount: 20 });
+    const gate = { label: 'Gate', baluster: buildStyleChoice(style.id), inputs };
+    const { project } = await seedProject(database, {}, [{}, gate]);
+    await updateStyle(database, style.id, buildStyle({ widthMm: 100 }));
+    await renderApp({ services, initialUrl: `/projects/${project.id}` });
+  }
+
+  test('is flagged in its row', async () => {
+    await renderWithInvalidGate();
+
+    expect(await screen.findByLabelText('Gate, Could not be laid out, invalid')).toBeOnTheScreen();
+    expect(screen.getByText('CHECK')).toBeOnTheScreen();
+  });
+
+  test('is left out of the totals, which say so', async () => {
+    await renderWithInvalidGate();
+
+    expect(await screen.findByLabelText('Balusters: 13')).toBeOnTheScreen();
+    expect(screen.getByText('Leaves out 1 section until fixed')).toBeOnTheScreen();
+  });
+});
+
 describe('sections', () => {
   test('show their own count and status', async () => {
     await renderProject({ sections: [{ label: 'Yard side' }, FAILING_SECTION] });
@@ -99,6 +130,14 @@ describe('sections', () => {
     await pressControl('Add section');
 
     expect(screen.getByText(/A project holds up to 500 sections/)).toBeOnTheScreen();
+  });
+
+  test('end with a row that splits a long run', async () => {
+    await renderProject({ sections: SECTIONS });
+
+    await pressControl(/^Split a long run/);
+
+    expect(screen).toHavePathname('/edit/split-run');
   });
 
   test('can start from a long run when there are none', async () => {
@@ -163,8 +202,8 @@ describe('materials', () => {
     await pressControl('Bill of materials');
 
     expect(screen.getByText('52 + 3 spare · 156 ft')).toBeOnTheScreen();
-    expect(screen.getByText('4 each')).toBeOnTheScreen();
-    expect(screen.getByText('Posts · 3 1/2" wide')).toBeOnTheScreen();
+    expect(screen.getByLabelText('72" long: 4 top, 4 bottom')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3 1/2" wide: 6 posts')).toBeOnTheScreen();
   });
 });
 
