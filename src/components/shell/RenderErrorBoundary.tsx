@@ -1,22 +1,34 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { ErrorScreen } from './ErrorScreen';
+import { RecoveryScreen } from './RecoveryScreen';
 
-/** The router's own boundary sits above the providers, where there is no theme. */
-export class RenderErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
-  state = { hasError: false };
+interface BoundaryState {
+  hasError: boolean;
+  /** True from a retry until the children have rendered without an error. */
+  isRetrying: boolean;
+}
+
+/**
+ * The router's own boundary sits above the providers, where there is no theme. A retry mounts the
+ * navigator afresh, on Quick Calc.
+ */
+export class RenderErrorBoundary extends Component<PropsWithChildren, BoundaryState> {
+  state = { hasError: false, isRetrying: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
+  componentDidUpdate() {
+    if (this.state.isRetrying && !this.state.hasError) this.setState({ isRetrying: false });
+  }
+
   render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <ErrorScreen
-        title="Something went wrong"
-        message="This screen could not be shown. Your saved jobs are safe."
-        onRetry={() => this.setState({ hasError: false })}
+      <RecoveryScreen
+        hasRetryFailed={this.state.isRetrying}
+        onRetry={() => this.setState({ hasError: false, isRetrying: true })}
       />
     );
   }
