@@ -46,7 +46,8 @@ export function SectionDetail({ section }: { section: SavedSection }) {
   );
 
   return (
-    <Screen presentation="stack" header={header}>
+    // Marking can replace the section, and the key then scrolls back to its label.
+    <Screen key={section.id} presentation="stack" header={header}>
       <View>
         <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
           {section.label}
