@@ -1,6 +1,6 @@
 import { useDataCounts } from '@/hooks/useDataCounts';
 import { useLastBackup } from '@/hooks/useLastBackup';
-import { formatDate } from '@/lib/pdf/formatDate';
+import { formatDate } from '@/lib/messages/formatDate';
 
 import { LoadingState, ReadErrorState } from '../ui/QueryStates';
 import { ContentsCard } from './ContentsCard';

@@ -1,5 +1,5 @@
 import type { RestoreSummary } from '@/lib/backup/types';
-import { formatDate } from '@/lib/pdf/formatDate';
+import { formatDate } from '@/lib/messages/formatDate';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -7,7 +7,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { updateSettings } from '@/lib/database/settings';
 import { describeBranding, PAPER_NAMES } from '@/lib/messages/describeExport';
 
-import { SegmentedRow } from '../settings/SegmentedRow';
+import { SegmentedRow } from '../ui/SegmentedRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SwitchRow } from '../ui/SwitchRow';

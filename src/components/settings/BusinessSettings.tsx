@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { useLastBackup } from '@/hooks/useLastBackup';
-import { formatDate } from '@/lib/pdf/formatDate';
+import { formatDate } from '@/lib/messages/formatDate';
 
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';

@@ -9,7 +9,7 @@ import { updateSettings } from '@/lib/database/settings';
 import { RulePicker } from '../catalog/RulePicker';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { SegmentedRow } from './SegmentedRow';
+import { SegmentedRow } from '../ui/SegmentedRow';
 
 const UNIT_SEGMENTS = [
   { value: 'imperial', label: 'Imperial' },

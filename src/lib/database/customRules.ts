@@ -1,7 +1,6 @@
 import type { CodeRule } from '../catalog/types';
 import { ruleSchema } from '../jobs/catalogSchemas';
-import type { SectionUsage, RuleFields } from '../jobs/types';
-import { listUsages } from './catalogUsage';
+import type { RuleFields } from '../jobs/types';
 import {
   createEntry,
   deleteEntry,
@@ -9,7 +8,7 @@ import {
   updateEntry,
   type EntryType,
 } from './customEntries';
-import type { Database, SqlReader } from './types';
+import type { Database } from './types';
 import type { Row } from './writeRows';
 
 const RULE_TYPE: EntryType<RuleFields> = {
@@ -30,10 +29,6 @@ export function previewRuleEdit(database: Database, id: string, fields: RuleFiel
 
 export function updateRule(database: Database, id: string, fields: RuleFields) {
   return updateEntry(database, RULE_TYPE, id, fields);
-}
-
-export function listSectionsUsingRule(database: SqlReader, id: string): Promise<SectionUsage[]> {
-  return listUsages(database, { recordType: 'rule', id });
 }
 
 /** Deleting the default rule returns that setting to the region's rule. */

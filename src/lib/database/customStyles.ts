@@ -1,7 +1,6 @@
 import type { BalusterStyle } from '../catalog/types';
 import { styleSchema } from '../jobs/catalogSchemas';
-import type { SectionUsage, StyleFields } from '../jobs/types';
-import { listUsages } from './catalogUsage';
+import type { StyleFields } from '../jobs/types';
 import {
   createEntry,
   deleteEntry,
@@ -9,7 +8,7 @@ import {
   updateEntry,
   type EntryType,
 } from './customEntries';
-import type { Database, SqlReader } from './types';
+import type { Database } from './types';
 import type { Row } from './writeRows';
 
 const STYLE_TYPE: EntryType<StyleFields> = {
@@ -30,10 +29,6 @@ export function previewStyleEdit(database: Database, id: string, fields: StyleFi
 
 export function updateStyle(database: Database, id: string, fields: StyleFields) {
   return updateEntry(database, STYLE_TYPE, id, fields);
-}
-
-export function listSectionsUsingStyle(database: SqlReader, id: string): Promise<SectionUsage[]> {
-  return listUsages(database, { recordType: 'style', id });
 }
 
 export function deleteStyle(database: Database, id: string): Promise<void> {

@@ -31,7 +31,7 @@ export const layoutDraftSchema = z.object({
 
 export type LayoutDraft = z.infer<typeof layoutDraftSchema>;
 
-export const DEFAULT_POST_WIDTH_MM = 88.9;
+const DEFAULT_POST_WIDTH_MM = 88.9;
 
 export function createDefaultDraft(codeRuleId: string): LayoutDraft {
   return {

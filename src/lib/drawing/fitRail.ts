@@ -23,7 +23,7 @@ export interface RailFit extends RailSizes {
   origin: Point;
 }
 
-export const GUARD_HEIGHT_MM = 36 * MM_PER_INCH;
+const GUARD_HEIGHT_MM = 36 * MM_PER_INCH;
 export const DIMENSION_DEPTH_EM = 1.35;
 export const TAPE_GAP = 1.5;
 

@@ -41,10 +41,7 @@ export function getTapeMarks(
 }
 
 /** Horizontal marks back from the nosing, the same on every tread. */
-export function getTreadMarks(
-  layout: TreadLayout,
-  { stepMm, markReference }: MarkOptions,
-): TapeMarks {
+function getTreadMarks(layout: TreadLayout, { stepMm, markReference }: MarkOptions): TapeMarks {
   const offsetMm = OFFSET_IN_WIDTHS[markReference] * layout.balusterWidthMm;
   return roundMarks(layout, offsetMm, stepMm, (centersMm) =>
     measureTreadOpenings(layout, centersMm),

@@ -1,9 +1,9 @@
 import { calculateBillOfMaterials } from '../materials/calculateBillOfMaterials';
+import { formatDate } from '../messages/formatDate';
 import { createCutListChapter } from './chapters/createCutListChapter';
 import { createMaterialsChapter } from './chapters/createMaterialsChapter';
 import { createSectionChapter } from './chapters/createSectionChapter';
 import { createSummaryChapter } from './chapters/createSummaryChapter';
-import { formatDate } from './formatDate';
 import { layoutHeader } from './layoutHeader';
 import { evaluatePacketSections } from './packetSections';
 import { getPageSize } from './pageSize';

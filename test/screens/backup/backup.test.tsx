@@ -5,7 +5,7 @@ import { createBackup } from '@/lib/backup/createBackup';
 import { parseBackup } from '@/lib/backup/parseBackup';
 import { serializeBackup } from '@/lib/backup/serializeBackup';
 import { countAllData } from '@/lib/database/deleteAllData';
-import { formatDate } from '@/lib/pdf/formatDate';
+import { formatDate } from '@/lib/messages/formatDate';
 
 import { createTestStores, seedJobBook, seedProject } from '../../support/jobBuilders';
 import { openStores } from '../../support/openStores';

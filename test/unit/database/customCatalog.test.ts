@@ -1,16 +1,10 @@
+import { listUsages } from '@/lib/database/catalogUsage';
 import { DEFAULT_RULE_ID, DEFAULT_STYLE_ID } from '@/lib/catalog/builtInCatalog';
 import { readCatalog } from '@/lib/database/catalog';
-import {
-  createRule,
-  deleteRule,
-  listSectionsUsingRule,
-  previewRuleEdit,
-  updateRule,
-} from '@/lib/database/customRules';
+import { createRule, deleteRule, previewRuleEdit, updateRule } from '@/lib/database/customRules';
 import {
   createStyle,
   deleteStyle,
-  listSectionsUsingStyle,
   previewStyleEdit,
   updateStyle,
 } from '@/lib/database/customStyles';
@@ -124,8 +118,10 @@ describe('deleting', () => {
       projectId: project.id,
       projectName: 'Back deck',
     }));
-    expect(await listSectionsUsingStyle(database, style.id)).toEqual(expectedUsages);
-    expect(await listSectionsUsingRule(database, rule.id)).toEqual(expectedUsages);
+    expect(await listUsages(database, { recordType: 'style', id: style.id })).toEqual(
+      expectedUsages,
+    );
+    expect(await listUsages(database, { recordType: 'rule', id: rule.id })).toEqual(expectedUsages);
   });
 
   test('refuses an entry that is in use', async () => {

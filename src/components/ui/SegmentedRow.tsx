@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useContentSize } from '@/hooks/useContentSize';
 import { SPACING } from '@/lib/theme/metrics';
 
-import { type Segment, SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
+import { type Segment, SegmentedControl } from './SegmentedControl';
+import { Text } from './Text';
 
 interface SegmentedRowProps<Value> {
   title: string;
