@@ -31,7 +31,7 @@ export function BrandingEditor({ branding }: { branding: StoredBranding }) {
     <Screen
       presentation="stack"
       header={header}
-      footer={<Button label="Save" isBusy={isSaving} onPress={saveAndClose} />}
+      footer={<Button label="Save branding" isBusy={isSaving} onPress={saveAndClose} />}
     >
       {!isPreviewPinned && preview}
       <BrandingTextFields control={control} setFocus={setFocus} />

@@ -30,7 +30,7 @@ export function BrandingTextFields({ control, setFocus }: BrandingTextFieldsProp
         control={control}
         name="licenseLine"
         label="License line"
-        placeholder="Your license number"
+        placeholder="Such as “License 000000”"
         characterLimit={LIMITS.nameLength}
         autoCorrect={false}
         returnKeyType="next"

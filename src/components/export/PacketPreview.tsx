@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useContentSize } from '@/hooks/useContentSize';
 import type { ExportChoices } from '@/hooks/useExportChoices';
 import { usePacketPreview } from '@/hooks/usePacket';
 import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
@@ -12,6 +11,7 @@ import { useServices } from '@/providers/ServicesProvider';
 
 import { LoadingState, ReadErrorState } from '../ui/QueryStates';
 import { Text } from '../ui/Text';
+import { PreviewHint } from './PreviewHint';
 import { ProblemNotice } from './ProblemNotice';
 
 interface PacketPreviewProps extends ProjectWithSections {
@@ -21,7 +21,6 @@ interface PacketPreviewProps extends ProjectWithSections {
 export function PacketPreview({ project, sections, choices }: PacketPreviewProps) {
   const { HtmlPreview } = useServices();
   const { paperSize } = useSettings();
-  const { isCompact } = useContentSize();
   const packet = usePacketPreview(project, choices);
 
   if (packet.isPending) return <LoadingState />;
@@ -39,15 +38,16 @@ export function PacketPreview({ project, sections, choices }: PacketPreviewProps
         <ProblemNotice sections={choices.selectedSections} />
         <View style={styles.caption}>
           <Text variant="detailStrong">{summary}</Text>
-          {!isCompact && (
-            <Text variant="detail" color="mutedText">
-              Pinch to zoom
-            </Text>
-          )}
+          <PreviewHint isBrandingIncluded={choices.includeBranding} />
         </View>
       </View>
       <View style={styles.pages}>
-        <HtmlPreview html={packet.data.html} accessibilityLabel="PDF preview" />
+        {/* A preview that is covered by another screen can stay blank after its HTML changes. */}
+        <HtmlPreview
+          key={packet.data.html}
+          html={packet.data.html}
+          accessibilityLabel="PDF preview"
+        />
       </View>
     </>
   );
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingHorizontal: SPACING.xs,

@@ -42,7 +42,7 @@ describe('text', () => {
     await enterText('License line', 'License 000000');
     await enterText('Contact details', '555-0100');
 
-    await pressControl('Save');
+    await pressControl('Save branding');
 
     expect(await readBranding(database)).toMatchObject({
       companyName: 'Sample Railing Co.',
@@ -56,7 +56,7 @@ describe('text', () => {
     const { database } = await openBranding();
     await enterText('Company name', 'x'.repeat(81));
 
-    await pressControl('Save');
+    await pressControl('Save branding');
 
     expect(screen.getByText('Company name must be 80 characters or fewer')).toBeOnTheScreen();
     expect((await readBranding(database)).companyName).toBe('');
@@ -78,7 +78,7 @@ describe('text', () => {
     const connection = await services.openDatabase();
     jest.spyOn(connection, 'runAsync').mockRejectedValue(new Error('database or disk is full'));
 
-    await pressControl('Save');
+    await pressControl('Save branding');
     expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
     await pressControl('OK');
 

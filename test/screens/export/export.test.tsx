@@ -155,10 +155,23 @@ describe('choices', () => {
 
     await pressControl(/Edit branding/);
     await enterText('Company name', 'Example Ironworks');
-    await pressControl('Save');
+    await pressControl('Save branding');
     await selectOption('Preview');
 
     expect(await readPreviewHtml()).toContain('Example Ironworks');
+  });
+
+  test('the preview offers branding until there is some', async () => {
+    const { services, database } = await openStores();
+    const { project } = await seedProject(database, {}, SECTIONS);
+    await renderApp({ services, initialUrl: `/projects/${project.id}/export` });
+
+    await pressControl('Add your logo');
+    await enterText('Company name', 'Example Ironworks');
+    await pressControl('Save branding');
+
+    expect(await readPreviewHtml()).toContain('Example Ironworks');
+    expect(screen.queryByText('Add your logo')).toBeNull();
   });
 
   test('a project without sections says what to do', async () => {
