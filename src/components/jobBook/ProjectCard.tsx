@@ -19,15 +19,20 @@ interface ProjectCardProps {
   onPress: () => void;
 }
 
+/** Below this width, at normal text size, a badge beside the name would break its words. */
+const MIN_TITLE_ROW_WIDTH = 260;
+
 const ACCESSIBILITY_ACTIONS = [
   { name: 'showMenu', label: 'More actions' },
   { name: 'delete', label: 'Delete' },
 ];
 
 export function ProjectCard({ project, actions, onPress }: ProjectCardProps) {
-  const { isCompact } = useContentSize();
+  const { isCompact, contentWidth, textScale } = useContentSize();
+  const isBadgeInFooter = contentWidth / textScale < MIN_TITLE_ROW_WIDTH;
   const { subtitle, counts, badge } = describeProject(project);
   const date = formatRelativeDate(project.updatedAt, useStartOfToday());
+  const statusBadge = badge && <StatusBadge {...badge} />;
   const labelParts = [project.name, subtitle, counts, badge?.label, `updated ${date}`];
 
   function showMenu() {
@@ -53,21 +58,25 @@ export function ProjectCard({ project, actions, onPress }: ProjectCardProps) {
         onLongPress={showMenu}
         style={styles.content}
       >
-        <View style={[styles.row, isCompact && styles.wrappingRow]}>
+        <View style={styles.row}>
           <Text variant="heading" numberOfLines={isCompact ? 3 : 2} style={styles.shrinking}>
             {project.name}
           </Text>
-          {badge && <StatusBadge {...badge} />}
+          {!isBadgeInFooter && statusBadge}
         </View>
         {subtitle !== '' && (
           <Text variant="detail" color="mutedText" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
-        <View style={[styles.row, styles.wrappingRow, styles.footer]}>
-          <Text variant="detailStrong" style={styles.shrinking}>
+        <View style={[styles.row, styles.footer]}>
+          <Text
+            variant="detailStrong"
+            style={isBadgeInFooter ? styles.fullWidth : styles.shrinking}
+          >
             {counts}
           </Text>
+          {isBadgeInFooter && statusBadge}
           <Text variant="detail" color="mutedText">
             {date}
           </Text>
@@ -84,9 +93,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    rowGap: 2,
+    rowGap: 6,
   },
-  wrappingRow: { flexWrap: 'wrap' },
-  footer: { marginTop: SPACING.xs },
+  footer: { flexWrap: 'wrap', alignItems: 'center', marginTop: SPACING.xs },
+  fullWidth: { width: '100%' },
   shrinking: { flexShrink: 1 },
 });

@@ -1,16 +1,18 @@
 import { StyleSheet } from 'react-native';
 
 import { useMaterials } from '@/hooks/useMaterials';
+import { useSettings } from '@/hooks/useSettings';
 import type { SectionFields } from '@/lib/jobs/types';
-import type { LabeledValue } from '@/lib/messages/types';
+import { formatExactLength, formatTapeLength } from '@/lib/length/formatLength';
+import { formatCount } from '@/lib/messages/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Card } from '../ui/Card';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { BalusterOrderRow } from './BalusterOrderRow';
+import { CutListGroup } from './CutListGroup';
 import { TotalsFigures } from './TotalsFigures';
 
 interface MaterialListProps {
@@ -20,6 +22,15 @@ interface MaterialListProps {
 
 export function MaterialList({ projectName, sections }: MaterialListProps) {
   const { bill, description } = useMaterials(sections);
+  const format = useSettings();
+  const rails = bill.rails.map(({ lengthMm, count }) => ({
+    length: formatTapeLength(lengthMm, format),
+    quantity: `${count} top, ${count} bottom`,
+  }));
+  const posts = bill.posts.map(({ widthMm, count }) => ({
+    length: formatExactLength(widthMm, format.units),
+    quantity: formatCount(count, 'post'),
+  }));
 
   return (
     <>
@@ -46,29 +57,13 @@ export function MaterialList({ projectName, sections }: MaterialListProps) {
           ))}
         </ListGroup>
       )}
-      <QuantityGroup title="Rails" rows={description.rails} />
-      <QuantityGroup title="Posts" rows={description.posts} />
+      <CutListGroup title="Rails" dimension="long" rows={rails} />
+      <CutListGroup title="Posts" dimension="wide" rows={posts} />
       <Text variant="detail" color="mutedText" style={styles.note}>
-        Lengths include no spares or waste. Each section counts one post more than its quantity, so
-        set its post count where two sections share a post.
+        Lengths include no spares or waste. A section has two posts, and one more for each repeat.
+        Where two sections share a post, lower the post count on one of them.
       </Text>
     </>
-  );
-}
-
-function QuantityGroup({ title, rows }: { title: string; rows: LabeledValue[] }) {
-  if (rows.length === 0) return null;
-  return (
-    <ListGroup title={title}>
-      {rows.map(({ label, value }, index) => (
-        <ListRow
-          key={index}
-          accessible
-          title={label}
-          trailing={<Text variant="heading">{value}</Text>}
-        />
-      ))}
-    </ListGroup>
   );
 }
 

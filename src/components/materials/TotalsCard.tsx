@@ -33,17 +33,17 @@ export function TotalsCard({ sections, onPress }: TotalsCardProps) {
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
         <TotalsFigures totals={description.totals} />
         <View style={styles.rows}>
+          {describeTotalsWarnings(bill).map((warning) => (
+            <Notice key={warning} tone="warning" isOnCard>
+              {warning}
+            </Notice>
+          ))}
           {description.balusters.slice(0, MAX_ROW_COUNT).map(({ label, value }, index) => (
             <ValueRow key={index} label={label} value={value} isOnCard />
           ))}
           {omittedCount > 0 && (
             <Text variant="detail" color="cardMutedText">{`and ${omittedCount} more`}</Text>
           )}
-          {describeTotalsWarnings(bill).map((warning) => (
-            <Notice key={warning} tone="warning" isOnCard>
-              {warning}
-            </Notice>
-          ))}
         </View>
       </Pressable>
       <Divider color="cardBorder" />

@@ -17,7 +17,10 @@ export function TotalsFigures({ totals }: Pick<MaterialsDescription, 'totals'>) 
   return (
     <View style={styles.figures}>
       {totals.map((total, index) => (
-        <View key={total.label} style={isGrid && styles.gridCell}>
+        <View
+          key={total.label}
+          style={isGrid && (index % 2 === 0 ? styles.leftCell : styles.rightCell)}
+        >
           <Figure {...total} isAccented={index === 0} />
         </View>
       ))}
@@ -32,5 +35,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  gridCell: { minWidth: '47%', maxWidth: '100%' },
+  leftCell: { minWidth: '38%', maxWidth: '100%' },
+  // Wider, for the label of the linear length.
+  rightCell: { minWidth: '56%', maxWidth: '100%' },
 });

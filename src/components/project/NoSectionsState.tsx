@@ -17,7 +17,7 @@ export function NoSectionsState({ onAddSection, onSplitRun }: NoSectionsStatePro
     <EmptyState
       illustration={!isShort && <RailIllustration width={ILLUSTRATION_WIDTH} />}
       title="No sections yet"
-      message="Add the rail between two posts, or split a long run into even sections."
+      message="Add the rail between two posts, or split a long run into equal bays."
     >
       <Button label="Add section" icon="add" onPress={onAddSection} />
       <Button

@@ -68,7 +68,7 @@ export function ProjectDetail({ project, sections }: ProjectWithSections) {
     </Screen>
   ) : (
     <Screen presentation="stack" header={header} footer={footer} isScrollable={false}>
-      <SectionList project={project} sections={sections} header={overview} />
+      <SectionList project={project} sections={sections} header={overview} onSplitRun={splitRun} />
     </Screen>
   );
 }

@@ -50,6 +50,7 @@ export function ProjectFormFields({ form, isAutoFocused }: ProjectFormFieldsProp
         control={control}
         name="clientName"
         label="Client name"
+        placeholder="Optional"
         characterLimit={LIMITS.nameLength}
         {...PROPER_NAME_PROPS}
         {...getNextKeyProps('siteAddress')}
@@ -63,6 +64,7 @@ export function ProjectFormFields({ form, isAutoFocused }: ProjectFormFieldsProp
         control={control}
         name="siteAddress"
         label="Site address"
+        placeholder="Optional"
         characterLimit={LIMITS.addressLength}
         {...PROPER_NAME_PROPS}
         {...getNextKeyProps('notes')}

@@ -8,6 +8,8 @@ import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
 import { useSectionMenu } from '@/hooks/useSectionMenu';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { SectionRow } from './SectionRow';
@@ -15,9 +17,10 @@ import { SectionRow } from './SectionRow';
 interface SectionListProps extends ProjectWithSections {
   /** Scrolls with the list, above its title. */
   header: ReactNode;
+  onSplitRun: () => void;
 }
 
-export function SectionList({ project, sections, header }: SectionListProps) {
+export function SectionList({ project, sections, header, onSplitRun }: SectionListProps) {
   const styles = useStyles();
   const router = useRouter();
   const showSectionMenu = useSectionMenu();
@@ -54,6 +57,17 @@ export function SectionList({ project, sections, header }: SectionListProps) {
           </View>
         </>
       }
+      ListFooterComponent={
+        <ListGroup>
+          <ListRow
+            icon="cut-outline"
+            title="Split a long run"
+            detail="Equal bays, with post marks"
+            onPress={onSplitRun}
+          />
+        </ListGroup>
+      }
+      ListFooterComponentStyle={styles.footer}
       // Otherwise a reorder scrolls the list to follow the row that was first.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -64,6 +78,7 @@ export function SectionList({ project, sections, header }: SectionListProps) {
 const useStyles = createStylesHook(({ minTouchSize }) => ({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   header: { gap: BLOCK_GAP },
+  footer: { paddingTop: BLOCK_GAP },
   titleRow: {
     minHeight: minTouchSize,
     flexDirection: 'row',
