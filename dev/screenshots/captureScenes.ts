@@ -5,6 +5,7 @@ import { restoreBackupText } from '../../test/e2e/support/backupActions';
 import { PHONE_CONTEXT_OPTIONS } from '../../test/e2e/support/chromium';
 import { openApp } from '../../test/e2e/support/openApp';
 import { getFixture, type FixtureName } from './fixtures';
+import { waitForIdle } from './steps';
 import type { Scene } from './types';
 import { SIZES, THEMES, type Variant } from './variants';
 
@@ -14,8 +15,6 @@ export interface CaptureTarget {
 }
 
 const STEP_TIMEOUT_MS = 10_000;
-/** Covers a sheet's animation and the delay before a field shows its error. */
-const SETTLE_DELAY_MS = 400;
 
 /** Resolves to a page whose database holds `fixtureName`. The caller closes its context. */
 export async function openFixture(
@@ -28,7 +27,10 @@ export async function openFixture(
   const { colorScheme, isWorksite } = THEMES[theme];
   const context = await browser.newContext({
     ...PHONE_CONTEXT_OPTIONS,
-    ...{ baseURL: baseUrl, viewport, locale, colorScheme },
+    baseURL: baseUrl,
+    viewport,
+    locale,
+    colorScheme,
   });
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
@@ -55,8 +57,8 @@ export async function captureScene(page: Page, { path, steps = [] }: Scene): Pro
   await page.goto(path);
   await page.getByRole('button').first().waitFor();
   for (const runStep of steps) await runStep(page);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  return page.screenshot();
+  await waitForIdle(page);
+  return page.screenshot({ animations: 'disabled' });
 }
 
 /** Scenes share a page where they can, because a restore takes longer than a capture. */

@@ -29,11 +29,32 @@ function createLongTextBackup(backup: Backup): Backup {
     rules: backup.rules.map((rule) => ({ ...rule, name, citation: name })),
     projects: backup.projects.map((project) => ({
       ...project,
-      ...{ name, clientName: name, siteAddress, notes },
+      name,
+      clientName: name,
+      siteAddress,
+      notes,
       sections: project.sections.map((section) => ({
         ...section,
-        ...{ label: name, notes, quantity: LIMITS.quantity },
+        label: name,
+        notes,
+        quantity: LIMITS.quantity,
       })),
+    })),
+  };
+}
+
+/** Each run is shorter than a post, so that no section with a run has a layout. */
+function createInvalidRunBackup(backup: Backup): Backup {
+  const run = { runLengthMm: 50, runMode: 'centerToCenter' } as const;
+  return {
+    ...backup,
+    projects: backup.projects.map((project) => ({
+      ...project,
+      sections: project.sections.map((section) =>
+        section.inputs.kind === 'treads'
+          ? section
+          : { ...section, inputs: { ...section.inputs, ...run } },
+      ),
     })),
   };
 }
@@ -46,12 +67,13 @@ function transformSample(transform: (backup: Backup) => Backup): string {
   return serializeBackup(transform(parseBackup(SAMPLE_BACKUP_TEXT)));
 }
 
-export const FIXTURES = {
+const FIXTURES = {
   empty: { locale: 'en-US' },
   sample: { locale: 'en-US', backupText: SAMPLE_BACKUP_TEXT },
   shortJobs: { locale: 'en-US', backupText: createSampleBackup(6, 4) },
   noSections: { locale: 'en-US', backupText: createSampleBackup(1, 0) },
   longText: { locale: 'en-US', backupText: transformSample(createLongTextBackup) },
+  invalidRuns: { locale: 'en-US', backupText: transformSample(createInvalidRunBackup) },
   metric: { locale: 'en-AU', backupText: transformSample(createMetricBackup) },
 } satisfies Record<string, Fixture>;
 

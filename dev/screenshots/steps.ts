@@ -2,6 +2,11 @@ import type { Step } from './types';
 
 type Name = string | RegExp;
 
+const IDLE_DELAY_MS = 400;
+
+/** Covers a sheet's animation, a list's measurement and the delay before a field's error. */
+export const waitForIdle: Step = (page) => page.waitForTimeout(IDLE_DELAY_MS);
+
 // Screens lower in the stack stay in the DOM, so each locator takes the last match.
 
 export function pressButton(name: Name): Step {

@@ -13,7 +13,7 @@ const OVERVIEW_SCREENS = [
   { sceneName: 'project-detail', theme: 'light' },
   { sceneName: 'job-book-list', theme: 'dark' },
 ] as const;
-const PACKET_PAGE_INDEXES = [0, 1, 3];
+const PACKET_PAGE_INDEXES = [0, 2, 3];
 
 async function captureScreen(target: CaptureTarget, sceneName: string, theme: Variant['theme']) {
   const page = await openFixture(target, { theme, size: 'phone' }, 'shortJobs');
@@ -31,6 +31,8 @@ async function capturePacketPages(target: CaptureTarget): Promise<Buffer[]> {
 
   const page = await target.browser.newPage({ deviceScaleFactor: 2 });
   await page.setContent(html);
+  // A sheet's edge falls between pixels, where the preview's dark background would show.
+  await page.addStyleTag({ content: 'html, body { background: white !important; }' });
   const images = [];
   for (const index of PACKET_PAGE_INDEXES) {
     images.push(await page.locator('.page').nth(index).screenshot());

@@ -5,7 +5,7 @@ import type { Scene } from '../types';
 
 export const CATALOG_SCENES: Scene[] = [
   { name: 'styles-list', path: '/styles' },
-  { name: 'styles-no-matches', path: '/styles', steps: [fillField('Search styles', 'glass')] },
+  { name: 'styles-no-matches', path: '/styles', steps: [fillField('Search styles', 'marble')] },
   { name: 'styles-metric', path: '/styles', fixture: 'metric' },
   { name: 'style-built-in', path: `/styles/${DEFAULT_STYLE_ID}` },
   { name: 'style-custom', path: `/styles/${SAMPLE_STYLE_ID}` },

@@ -6,6 +6,14 @@ const EXPORT_PATH = `/projects/${PROJECT_ID}/export`;
 const openOptions = selectOption('Options');
 const waitForPreview: Step = (page) =>
   page.getByTitle('PDF preview').contentFrame().locator('.page').first().waitFor();
+const waitForHeader: Step = (page) =>
+  page
+    .getByTitle('PDF header preview')
+    .first()
+    .contentFrame()
+    .locator('svg:visible')
+    .first()
+    .waitFor();
 
 export const EXPORT_SCENES: Scene[] = [
   { name: 'export-preview', path: EXPORT_PATH, steps: [waitForPreview] },
@@ -17,6 +25,6 @@ export const EXPORT_SCENES: Scene[] = [
     steps: [openOptions, pressButton('Select none'), selectOption('Preview')],
   },
   { name: 'export-empty', path: EXPORT_PATH, fixture: 'noSections' },
-  { name: 'branding-empty', path: '/branding', fixture: 'empty' },
-  { name: 'branding-filled', path: '/branding' },
+  { name: 'branding-empty', path: '/branding', fixture: 'empty', steps: [waitForHeader] },
+  { name: 'branding-filled', path: '/branding', steps: [waitForHeader] },
 ];

@@ -5,6 +5,7 @@ export const JOB_BOOK_SCENES: Scene[] = [
   { name: 'job-book-empty', path: '/job-book', fixture: 'empty' },
   { name: 'job-book-list', path: '/job-book' },
   { name: 'job-book-long-text', path: '/job-book', fixture: 'longText' },
+  { name: 'job-book-invalid', path: '/job-book', fixture: 'invalidRuns' },
   { name: 'job-book-archived', path: '/job-book', steps: [selectOption(/^Archived/)] },
   { name: 'job-book-search', path: '/job-book', steps: [fillField('Search projects', 'deck')] },
   {

@@ -1,4 +1,4 @@
-import { fillField, pressButton, scrollTo } from '../steps';
+import { fillField, pressButton, scrollTo, waitForIdle } from '../steps';
 import type { Scene } from '../types';
 import { ARCHIVED_PROJECT_ID, FAILING_PROJECT_ID, PROJECT_ID } from './sampleIds';
 
@@ -7,10 +7,15 @@ const openMenu = pressButton('Project menu');
 
 export const PROJECT_SCENES: Scene[] = [
   { name: 'project-detail', path: PROJECT_PATH },
-  { name: 'project-fail', path: `/projects/${FAILING_PROJECT_ID}`, steps: [scrollTo('bottom')] },
+  {
+    name: 'project-fail',
+    path: `/projects/${FAILING_PROJECT_ID}`,
+    steps: [waitForIdle, scrollTo('bottom')],
+  },
   { name: 'project-archived', path: `/projects/${ARCHIVED_PROJECT_ID}` },
   { name: 'project-empty', path: PROJECT_PATH, fixture: 'noSections' },
   { name: 'project-long-text', path: PROJECT_PATH, fixture: 'longText' },
+  { name: 'project-invalid', path: PROJECT_PATH, fixture: 'invalidRuns' },
   { name: 'project-metric', path: PROJECT_PATH, fixture: 'metric' },
   { name: 'project-not-found', path: '/projects/missing' },
   { name: 'project-menu', path: PROJECT_PATH, steps: [openMenu] },
@@ -31,6 +36,11 @@ export const PROJECT_SCENES: Scene[] = [
       fillField('Project name', 'Side deck'),
       pressButton('Close'),
     ],
+  },
+  {
+    name: 'materials-bottom',
+    path: `${PROJECT_PATH}/materials`,
+    steps: [waitForIdle, scrollTo('bottom')],
   },
   { name: 'materials', path: `${PROJECT_PATH}/materials` },
   { name: 'materials-fail', path: `/projects/${FAILING_PROJECT_ID}/materials` },
