@@ -76,7 +76,7 @@ export const FLOWS: Record<string, (page: Page) => Promise<void>> = {
     await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
     await expectText(page, 'Replace logo');
     await fillField(page, 'Company name', 'Sample Railing Co.');
-    await pressButtons(page, 'Save');
+    await pressButtons(page, 'Save branding');
   },
   async 'job book'(page) {
     await openTab(page, 'Job Book');
