@@ -53,7 +53,7 @@ export function MeasurementSettings() {
         />
         <ListRow
           title="Code rules"
-          detail="See what each checks, or add your own"
+          detail="Read them, or add your own"
           onPress={() => router.navigate('/rules')}
         />
       </ListGroup>
