@@ -3,6 +3,8 @@ import type { HtmlPreviewProps } from '@/providers/services/types';
 export function HtmlPreview({ html, accessibilityLabel, onLoad }: HtmlPreviewProps) {
   return (
     <iframe
+      // A hidden iframe can stay blank after its srcdoc changes.
+      key={html}
       title={accessibilityLabel}
       srcDoc={html}
       onLoad={onLoad}

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { RecordTitle } from '../ui/RecordTitle';
 import { Text } from '../ui/Text';
 
 export function EntryTitle({ name, detail }: { name: string; detail: string }) {
   return (
     <View style={styles.container}>
-      <Text role="heading" variant="title">
-        {name}
-      </Text>
+      <RecordTitle>{name}</RecordTitle>
       <Text color="mutedText">{detail}</Text>
     </View>
   );

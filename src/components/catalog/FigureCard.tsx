@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import type { LabeledValue } from '@/lib/messages/types';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -12,8 +13,11 @@ const MAX_SHORT_VALUE_LENGTH = 6;
 
 /** A result card with a drawing, which is the child, over figures. The first one is accented. */
 export function FigureCard({ figures, children }: PropsWithChildren<{ figures: LabeledValue[] }>) {
+  const { isCompact } = useContentSize();
   const fitsThreeColumns =
-    figures.length === 3 && figures.every(({ value }) => value.length <= MAX_SHORT_VALUE_LENGTH);
+    !isCompact &&
+    figures.length === 3 &&
+    figures.every(({ value }) => value.length <= MAX_SHORT_VALUE_LENGTH);
   const columnStyle = fitsThreeColumns ? styles.third : styles.half;
   return (
     <Card variant="result" style={styles.card}>

@@ -42,12 +42,7 @@ export function PacketPreview({ project, sections, choices }: PacketPreviewProps
         </View>
       </View>
       <View style={styles.pages}>
-        {/* A preview that is covered by another screen can stay blank after its HTML changes. */}
-        <HtmlPreview
-          key={packet.data.html}
-          html={packet.data.html}
-          accessibilityLabel="PDF preview"
-        />
+        <HtmlPreview html={packet.data.html} accessibilityLabel="PDF preview" />
       </View>
     </>
   );

@@ -41,11 +41,7 @@ export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
       data={data.projects}
       keyExtractor={(project) => project.id}
       renderItem={({ item }) => (
-        <SwipeableProjectCard
-          project={item}
-
-          onSwipeStart={replaceOpenSwipeable}
-        />
+        <SwipeableProjectCard project={item} onSwipeStart={replaceOpenSwipeable} />
       )}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}

@@ -32,7 +32,8 @@ const useStyles = createStylesHook(({ minTouchSize }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   // The margin balances the close button, so that the text is centered on the screen.
   text: { flex: 1, marginRight: minTouchSize, paddingHorizontal: SPACING.xs },

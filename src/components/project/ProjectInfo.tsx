@@ -6,10 +6,9 @@ import type { Project } from '@/lib/jobs/types';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Icon } from '../ui/Icon';
+import { RecordTitle } from '../ui/RecordTitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const MAX_LARGE_TITLE_LENGTH = 40;
 
 export function ProjectInfo({ project: { name, clientName, siteAddress } }: { project: Project }) {
   const styles = useStyles();
@@ -17,9 +16,7 @@ export function ProjectInfo({ project: { name, clientName, siteAddress } }: { pr
 
   return (
     <View>
-      <Text role="heading" variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
-        {name}
-      </Text>
+      <RecordTitle>{name}</RecordTitle>
       <View style={styles.details}>
         {clientName !== '' && (
           <Touchable

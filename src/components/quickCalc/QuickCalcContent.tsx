@@ -1,6 +1,8 @@
 import { useDeferredValue } from 'react';
 
 import { useQuickCalc } from '@/hooks/useQuickCalc';
+import { useSettings } from '@/hooks/useSettings';
+import { hasTapeMarks } from '@/lib/messages/describeTightness';
 
 import { LayoutForm } from '../layoutForm/LayoutForm';
 import { KeypadResult } from '../result/KeypadResult';
@@ -15,6 +17,7 @@ interface QuickCalcContentProps {
 
 export function QuickCalcContent({ onSave, onStartMarking }: QuickCalcContentProps) {
   const editor = useQuickCalc();
+  const format = useSettings();
   // The marks render after the result card, so that a long list never delays a key press.
   const markedEvaluation = useDeferredValue(editor.evaluation);
 
@@ -27,8 +30,11 @@ export function QuickCalcContent({ onSave, onStartMarking }: QuickCalcContentPro
           <TapeMarks
             layout={markedEvaluation.layout}
             onChangeReference={(markReference) => editor.applyChanges({ markReference })}
-            onStartMarking={onStartMarking}
+            onPressMark={onStartMarking}
           />
+          {hasTapeMarks(markedEvaluation.layout.result, format) && (
+            <Button label="Start marking" icon="play" onPress={() => onStartMarking(0)} />
+          )}
           <Button
             label="Save to project"
             icon="bookmark-outline"

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useContentSize } from '@/hooks/useContentSize';
 import { useSettings } from '@/hooks/useSettings';
@@ -19,7 +19,9 @@ export function useCardContentWidth(): number {
   return useContentSize().contentWidth - 2 * (SPACING.lg + useTheme().outlineWidth);
 }
 
-export function Elevation({ layout }: { layout: EvaluatedLayout }) {
+export function Elevation({ layout: latestLayout }: { layout: EvaluatedLayout }) {
+  // The drawing is the slowest part of a result, so it follows the status and the figures.
+  const layout = useDeferredValue(latestLayout);
   const format = useSettings();
   const width = useCardContentWidth();
   const { typeScale } = useTheme();

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import { useSettings } from '@/hooks/useSettings';
 import { describePending } from '@/lib/draft/describePending';
 import type { DraftEvaluation } from '@/lib/draft/evaluateDraft';
@@ -10,9 +11,14 @@ import { LengthText } from '../ui/LengthText';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 
+function getShortLabel(label: string, isCompact: boolean): string {
+  return isCompact && label.endsWith(' gap') ? 'gap' : label.toLowerCase();
+}
+
 /** The live result in the bar above the keypad. */
 export function KeypadResult({ evaluation }: { evaluation: DraftEvaluation }) {
   const format = useSettings();
+  const { isCompact } = useContentSize();
 
   if (evaluation.state !== 'valid') {
     return <Text color="cardMutedText">{describePending(evaluation)}</Text>;
@@ -29,7 +35,7 @@ export function KeypadResult({ evaluation }: { evaluation: DraftEvaluation }) {
             <LengthText variant="heading" color="cardText">
               {value}
             </LengthText>
-            {` ${label.toLowerCase()}`}
+            {` ${getShortLabel(label, isCompact)}`}
           </Text>
         ))}
       </View>

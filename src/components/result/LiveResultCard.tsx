@@ -6,8 +6,11 @@ import { useResultFeedback } from '@/hooks/useResultFeedback';
 import { useRetainedHeight } from '@/hooks/useRetainedHeight';
 import { useSettings } from '@/hooks/useSettings';
 import { getAdjustableCount } from '@/lib/draft/getAdjustableCount';
+import { getFormField } from '@/lib/draft/getFormField';
+import type { LayoutField } from '@/lib/layout/errors';
 import { describeResult } from '@/lib/messages/describeResult';
 import { BLOCK_GAP } from '@/lib/theme/metrics';
+import { useKeypadStore } from '@/providers/KeypadProvider';
 
 import { Card } from '../ui/Card';
 import { CountStepper } from './CountStepper';
@@ -19,6 +22,7 @@ import { ResultSummary } from './ResultSummary';
 export function LiveResultCard({ editor }: { editor: LayoutEditor }) {
   const { draft, evaluation, applyChanges } = editor;
   const format = useSettings();
+  const keypadStore = useKeypadStore();
   const layout = evaluation.state === 'valid' ? evaluation.layout : null;
   const description = layout && describeResult(layout, format);
   const { minHeight, onLayout } = useRetainedHeight(useIsKeypadOpen(), draft.kind);
@@ -27,6 +31,11 @@ export function LiveResultCard({ editor }: { editor: LayoutEditor }) {
   const { count, minCount, automaticCount } = getAdjustableCount(draft, layout);
   const setCount = (nextCount: number | null) =>
     applyChanges({ overrideCount: nextCount === automaticCount ? null : nextCount });
+
+  function activateFormField(field: LayoutField) {
+    const name = getFormField(draft, field);
+    if (name) keypadStore.getState().activateField(name);
+  }
 
   const stepper = (
     <CountStepper
@@ -52,6 +61,7 @@ export function LiveResultCard({ editor }: { editor: LayoutEditor }) {
       {evaluation.state !== 'valid' && (
         <PendingResult
           kind={draft.kind}
+          onPress={() => activateFormField(evaluation.field)}
           evaluation={evaluation}
           stepper={stepper}
           countFooter={countFooter}

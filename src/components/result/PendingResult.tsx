@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { describePending, type PendingEvaluation } from '@/lib/draft/describePending';
 import type { SectionInputs } from '@/lib/layout/inputs';
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { BLOCK_GAP, RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import { RailIllustration, useCardContentWidth } from './Elevation';
 import { FigureRow } from './FigureRow';
 import { ResultHeadline } from './ResultHeadline';
@@ -16,10 +17,17 @@ interface PendingResultProps {
   evaluation: PendingEvaluation;
   stepper: ReactNode;
   countFooter: ReactNode;
+  onPress: () => void;
 }
 
 /** The content of a result card before there is a result, in the same arrangement. */
-export function PendingResult({ kind, evaluation, stepper, countFooter }: PendingResultProps) {
+export function PendingResult({
+  kind,
+  evaluation,
+  stepper,
+  countFooter,
+  onPress,
+}: PendingResultProps) {
   const styles = useStyles();
   const width = useCardContentWidth();
   const isInvalid = evaluation.state === 'invalid';
@@ -32,14 +40,16 @@ export function PendingResult({ kind, evaluation, stepper, countFooter }: Pendin
 
   return (
     <>
-      <ResultHeadline
-        badge={<PendingBadge isInvalid={isInvalid} />}
-        title={describePending(evaluation)}
-        detail={detail}
-      />
-      <View style={isInvalid ? styles.invalidDrawing : styles.emptyDrawing}>
-        <RailIllustration kind={kind} width={width} ground="card" />
-      </View>
+      <Touchable onPress={onPress} style={styles.prompt}>
+        <ResultHeadline
+          badge={<PendingBadge isInvalid={isInvalid} />}
+          title={describePending(evaluation)}
+          detail={detail}
+        />
+        <View style={isInvalid ? styles.invalidDrawing : styles.emptyDrawing}>
+          <RailIllustration kind={kind} width={width} ground="card" />
+        </View>
+      </Touchable>
       <FigureRow count={stepper} figures={labels.map((label) => ({ label, value: '–' }))} />
       {countFooter}
     </>
@@ -56,6 +66,7 @@ export function PendingBadge({ isInvalid }: { isInvalid: boolean }) {
 }
 
 const useStyles = createStylesHook(({ colors, typeScale }) => ({
+  prompt: { gap: BLOCK_GAP },
   badge: {
     width: Math.round(23 * typeScale) + 2 * SPACING.sm,
     aspectRatio: 1,

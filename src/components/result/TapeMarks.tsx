@@ -6,7 +6,6 @@ import type { MarkReference } from '@/lib/layout/inputs';
 import { describeMarks, MARK_REFERENCE_LABELS } from '@/lib/messages/describeMarks';
 import { BLOCK_GAP, SPACING } from '@/lib/theme/metrics';
 
-import { Button } from '../ui/Button';
 import { memoizeControl } from '../ui/memoizeControl';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -17,8 +16,7 @@ interface TapeMarksProps {
   layout: EvaluatedLayout;
   balusterHeightMm?: number | null;
   onChangeReference: (markReference: MarkReference) => void;
-  /** Without it the marks are only a list. */
-  onStartMarking?: (index: number) => void;
+  onPressMark: (index: number) => void;
 }
 
 const REFERENCE_SEGMENTS = (['nearEdge', 'center', 'farEdge'] as const).map((value) => ({
@@ -30,7 +28,7 @@ export const TapeMarks = memoizeControl(function TapeMarks({
   layout,
   balusterHeightMm = null,
   onChangeReference,
-  onStartMarking,
+  onPressMark,
 }: TapeMarksProps) {
   const description = describeMarks(layout, useSettings(), balusterHeightMm);
   const { marks, originLabel, firstCenter, stepNotice, spacerNotice, emptyReason } = description;
@@ -56,11 +54,8 @@ export const TapeMarks = memoizeControl(function TapeMarks({
       />
       {stepNotice !== null && <Notice tone="info">{stepNotice}</Notice>}
       {emptyReason !== null && <Notice tone="info">{emptyReason}</Notice>}
-      {marks.length > 0 && <MarkGrid marks={marks} onPressMark={onStartMarking} />}
+      {marks.length > 0 && <MarkGrid marks={marks} onPressMark={onPressMark} />}
       {spacerNotice !== null && <Notice tone="warning">{spacerNotice}</Notice>}
-      {marks.length > 0 && onStartMarking && (
-        <Button label="Start marking" icon="play" onPress={() => onStartMarking(0)} />
-      )}
     </View>
   );
 });

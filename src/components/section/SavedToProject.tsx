@@ -37,8 +37,8 @@ export function SavedToProject({ section, projectName, layout }: SavedToProjectP
 
   return (
     <Screen presentation="modal" header={<ScreenHeader exit="close" />} footer={footer}>
-      <EmptyState icon="checkmark" title="Section saved" message={message} />
       <LayoutPreview layout={layout} />
+      <EmptyState icon="checkmark" title="Section saved" message={message} />
     </Screen>
   );
 }

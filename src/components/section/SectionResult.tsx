@@ -1,6 +1,3 @@
-import { useRouter } from 'expo-router';
-import { useCallback } from 'react';
-
 import { useSettings } from '@/hooks/useSettings';
 import { useWrite } from '@/hooks/useWrite';
 import type { EvaluatedLayout } from '@/lib/catalog/types';
@@ -20,22 +17,16 @@ interface SectionResultProps {
   section: SavedSection;
   layout: EvaluatedLayout;
   onEdit: () => void;
+  onPressMark: (index: number) => void;
 }
 
 /** A saved section's result, marks and inputs. Render it in a `Screen`, which spaces its blocks. */
-export function SectionResult({ section, layout, onEdit }: SectionResultProps) {
-  const router = useRouter();
+export function SectionResult({ section, layout, onEdit, onPressMark }: SectionResultProps) {
   const format = useSettings();
   const { runWrite } = useWrite(updateSection);
-  const sectionId = section.id;
 
   const saveMarkReference = (markReference: MarkReference) =>
-    runWrite(sectionId, { ...section, inputs: { ...section.inputs, markReference } });
-  const startMarking = useCallback(
-    (index: number) =>
-      router.navigate({ pathname: '/marking/[sectionId]', params: { sectionId, index } }),
-    [router, sectionId],
-  );
+    runWrite(section.id, { ...section, inputs: { ...section.inputs, markReference } });
 
   return (
     <>
@@ -52,7 +43,7 @@ export function SectionResult({ section, layout, onEdit }: SectionResultProps) {
         layout={layout}
         balusterHeightMm={section.balusterHeightMm}
         onChangeReference={saveMarkReference}
-        onStartMarking={startMarking}
+        onPressMark={onPressMark}
       />
       <ListGroup title="Measurements">
         {describeInputs(layout, format).map((row) => (

@@ -37,6 +37,7 @@ export function SplitRunEditor({ project, sections }: ProjectWithSections) {
     <Screen
       presentation="modal"
       header={<ScreenHeader exit="close" title="Split a long run" />}
+      initialField="overallLength"
       keypadSummary={<KeypadSplit evaluation={evaluation} />}
       footer={<AddSplitButton form={form} isSaving={isPending} onAdd={addAndClose} />}
     >

@@ -109,5 +109,5 @@ const useStyles = createStylesHook(({ colors, outlineWidth }) => ({
   },
   title: { flex: 1, paddingLeft: SPACING.xs },
   content: { gap: BLOCK_GAP, padding: SPACING.lg, paddingTop: SPACING.sm },
-  footer: { gap: BLOCK_GAP, paddingHorizontal: SPACING.lg },
+  footer: { gap: BLOCK_GAP, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -4,6 +4,7 @@ import type { LayoutField } from '../layout/errors';
 import type { LengthFormat } from '../length/units';
 import { describeLayoutError } from '../messages/describeLayoutError';
 import { createFieldReader, type FieldErrors } from './createFieldReader';
+import { getFormField } from './getFormField';
 import type { LayoutDraft } from './layoutDraft';
 import { readSpec } from './readSpec';
 
@@ -30,7 +31,7 @@ export function evaluateDraft(
   const evaluation = evaluateSpec(spec, catalog);
   if (evaluation.ok) return { state: 'valid', spec, layout: evaluation.layout };
 
-  const { field } = evaluation.error;
+  const field = getFormField(draft, evaluation.error.field) ?? evaluation.error.field;
   const errors = { [field]: describeLayoutError(evaluation.error, format) };
   return { state: 'invalid', field, errors };
 }

@@ -42,7 +42,7 @@ export function describeProblemSections(
   if (problems.length === 0) return null;
   return {
     tone: failingCount > 0 ? 'error' : 'warning',
-    text: `${problems.join(' and ')}. The PDF says so.`,
+    text: `${problems.join(' and ')}. This is flagged in the PDF.`,
   };
 }
 

@@ -34,3 +34,7 @@ function describeRemedy(result: ValidSectionResult): string {
     );
   return isSpacingTight ? 'Reduce the spacing' : 'Add a baluster';
 }
+
+export function hasTapeMarks(result: ValidSectionResult, format: LengthFormat): boolean {
+  return result.balusterCount > 0 && !isUnmarkable(result, format);
+}

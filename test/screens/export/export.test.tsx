@@ -124,7 +124,9 @@ describe('choices', () => {
       sections: [{ label: 'Gate', inputs: buildFlatInputs({ overrideCount: 5 }) }],
     });
 
-    expect(await screen.findByText('1 section fails. The PDF says so.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('1 section fails. This is flagged in the PDF.'),
+    ).toBeOnTheScreen();
     await selectOption('Options');
     expect(screen.getByRole('checkbox', { name: /Gate/ })).toHaveTextContent(/FAIL/);
   });

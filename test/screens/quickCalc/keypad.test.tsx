@@ -26,6 +26,15 @@ test('a fraction is one key', async () => {
   expect(screen.getByLabelText('Run length')).toHaveDisplayValue('72 5/16');
 });
 
+test('a tap on the empty card opens the keypad on the run', async () => {
+  await renderApp();
+
+  await pressControl(/Enter the run/);
+  await pressKeys('7');
+
+  expect(screen.getByLabelText('Run length')).toHaveDisplayValue('7');
+});
+
 test('typing replaces the text of a filled field', async () => {
   await renderApp();
   await focusField('Post width');

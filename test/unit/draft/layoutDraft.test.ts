@@ -52,6 +52,24 @@ describe('evaluateDraft', () => {
     expect(Object.keys(errors).sort()).toEqual(['postWidth', 'runLength']);
   });
 
+  test('a style that does not fit is reported at the run, since it has no field', () => {
+    const style = {
+      ...BUILT_IN_CATALOG.styles[0],
+      id: 'custom',
+      widthMm: 200,
+      narrowestWidthMm: 10,
+    };
+    const catalog = createCatalog([style], []);
+
+    const { errors } = evaluateDraft(
+      buildDraft({ styleId: 'custom' }, catalog),
+      catalog,
+      SIXTEENTHS,
+    );
+
+    expect(errors).toEqual({ runLength: expect.stringContaining('Balusters do not fit') });
+  });
+
   test('a field that the kind does not use is ignored', () => {
     const draft = buildDraft({ rise: typeInches('abc') });
 

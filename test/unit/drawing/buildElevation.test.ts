@@ -16,13 +16,13 @@ import { listBounds, listPoints, listSubpaths, listTexts } from './inspectDrawin
 
 const IRON = { baluster: buildStyleChoice('iron-square-1-2') };
 
-function draw(layout = buildLayout(), options = {}) {
+function drawLayout(layout = buildLayout(), options = {}) {
   return buildElevation(layout, { width: 326, format: SIXTEENTHS, variant: 'full', ...options });
 }
 
 describe('a flat rail', () => {
   test('spaces 13 balusters to scale along a 72" tape', () => {
-    const drawing = draw();
+    const drawing = drawLayout();
     const [tape] = listBounds(drawing, 'tape');
     const inches = listBounds(drawing, 'baluster').map(
       ({ centerX }) => (72 * (centerX - tape.left)) / (tape.right - tape.left),
@@ -33,11 +33,11 @@ describe('a flat rail', () => {
   });
 
   test('numbers the tape in inches', () => {
-    expect(listTexts(draw(), 'tapeInk')).toEqual(['12', '24', '36', '48', '60']);
+    expect(listTexts(drawLayout(), 'tapeInk')).toEqual(['12', '24', '36', '48', '60']);
   });
 
   test('numbers a metric tape in millimetres', () => {
-    expect(listTexts(draw(buildLayout(), { format: METRIC }), 'tapeInk')).toEqual([
+    expect(listTexts(drawLayout(buildLayout(), { format: METRIC }), 'tapeInk')).toEqual([
       '500',
       '1000',
       '1500',
@@ -46,7 +46,7 @@ describe('a flat rail', () => {
 
   test('dimensions the inside run, with a widened space in a mixed number', () => {
     const layout = buildLayout(buildFlatInputs({ runMode: 'centerToCenter' }));
-    expect(listTexts(draw(layout), 'dimension')).toEqual(['68\u00A0\u00A01/2" inside']);
+    expect(listTexts(drawLayout(layout), 'dimension')).toEqual(['68\u00A0\u00A01/2" inside']);
   });
 
   test.each([
@@ -54,7 +54,7 @@ describe('a flat rail', () => {
     ['center', 'centerX'],
     ['farEdge', 'right'],
   ] as const)('points at the %s of each baluster', (markReference, edge) => {
-    const drawing = draw(buildLayout(buildFlatInputs({ markReference })));
+    const drawing = drawLayout(buildLayout(buildFlatInputs({ markReference })));
     const expected = listBounds(drawing, 'baluster').map((bounds) =>
       expect.closeTo(bounds[edge], 1),
     );
@@ -62,8 +62,10 @@ describe('a flat rail', () => {
   });
 
   test('starts the tape at the cut end of a bracketed rail, and keeps the pointers', () => {
-    const plain = draw();
-    const bracketed = draw(buildLayout(buildFlatInputs({ bracketAllowanceMm: inchesToMm(1) })));
+    const plain = drawLayout();
+    const bracketed = drawLayout(
+      buildLayout(buildFlatInputs({ bracketAllowanceMm: inchesToMm(1) })),
+    );
     const [tape] = listBounds(plain, 'tape');
     expect(listBounds(bracketed, 'tape')[0].left).toBeCloseTo(
       tape.left + (tape.right - tape.left) / 72,
@@ -73,7 +75,9 @@ describe('a flat rail', () => {
   });
 
   test('narrows a turned baluster to its narrowest width at the top', () => {
-    const drawing = draw(buildLayout(buildFlatInputs(), { baluster: buildCustomChoice(40, 20) }));
+    const drawing = drawLayout(
+      buildLayout(buildFlatInputs(), { baluster: buildCustomChoice(40, 20) }),
+    );
     const [{ left, right, top }] = listBounds(drawing, 'baluster');
     const [[topLeft], [topRight]] = listPoints(listSubpaths(drawing, 'baluster')[0]).filter(
       ([, y]) => y === top,
@@ -82,7 +86,7 @@ describe('a flat rail', () => {
   });
 
   test('draws 500 balusters in fewer than 20 shapes', () => {
-    const drawing = draw(
+    const drawing = drawLayout(
       buildLayout(buildFlatInputs({ runLengthMm: inchesToMm(390), overrideCount: 500 }), IRON),
     );
     expect(listSubpaths(drawing, 'baluster')).toHaveLength(500);
@@ -108,13 +112,15 @@ describe('the failing tint', () => {
     ],
     ['the openings of failing treads', buildTreadInputs({ overrideCount: 1 }), 1],
   ])('covers %s', (_, inputs, areaCount) => {
-    expect(listSubpaths(draw(buildLayout(inputs)), 'failingOpening')).toHaveLength(areaCount);
+    expect(listSubpaths(drawLayout(buildLayout(inputs)), 'failingOpening')).toHaveLength(areaCount);
   });
 });
 
 describe('a stair', () => {
   test.each([20, 36, 45])('climbs at its true angle of %d°', (angleDeg) => {
-    const drawing = draw(buildLayout(buildRakeInputs({ slope: { kind: 'angle', angleDeg } })));
+    const drawing = drawLayout(
+      buildLayout(buildRakeInputs({ slope: { kind: 'angle', angleDeg } })),
+    );
     const balusters = listBounds(drawing, 'baluster');
     const [first, last] = [balusters[0], balusters[balusters.length - 1]];
     expect((Math.atan2(first.top - last.top, last.left - first.left) * 180) / Math.PI).toBeCloseTo(
@@ -124,14 +130,14 @@ describe('a stair', () => {
   });
 
   test('stands the balusters of each tread on one level', () => {
-    const drawing = draw(buildLayout(buildTreadInputs({ treadCount: 2 }), IRON));
+    const drawing = drawLayout(buildLayout(buildTreadInputs({ treadCount: 2 }), IRON));
     const feet = listBounds(drawing, 'baluster').map(({ bottom }) => bottom);
     expect(feet).toEqual([feet[0], feet[0], feet[0], feet[3], feet[3], feet[3]]);
     expect(feet[3]).toBeLessThan(feet[0]);
   });
 
   test('says how many treads of a long stair it shows', () => {
-    expect(listTexts(draw(buildLayout(buildTreadInputs())), 'dimension')).toEqual([
+    expect(listTexts(drawLayout(buildLayout(buildTreadInputs())), 'dimension')).toEqual([
       '3 of 12 treads',
     ]);
   });
@@ -139,7 +145,7 @@ describe('a stair', () => {
 
 describe('variants', () => {
   test.each(['thumbnail', 'marking'])('%s has no text or tape', (variant) => {
-    const drawing = draw(buildLayout(), { variant });
+    const drawing = drawLayout(buildLayout(), { variant });
     expect([...listTexts(drawing), ...listSubpaths(drawing, 'tape')]).toEqual([]);
   });
 
@@ -147,17 +153,17 @@ describe('variants', () => {
     ['a rail', buildLayout(), 3, [3, 1, 9]],
     ['each tread', buildLayout(buildTreadInputs({ treadCount: 2 }), IRON), 1, [2, 2, 2]],
   ])('marking shows the progress on %s', (_, layout, currentIndex, expectedCounts) => {
-    const drawing = draw(layout, { variant: 'marking', currentIndex });
+    const drawing = drawLayout(layout, { variant: 'marking', currentIndex });
     const paints = ['markedBaluster', 'currentMark', 'pendingBaluster'] as const;
     expect(paints.map((paint) => listSubpaths(drawing, paint).length)).toEqual(expectedCounts);
   });
 
   test('maxHeight caps the height', () => {
-    expect(draw(buildLayout(buildRakeInputs()), { maxHeight: 150 }).height).toBe(150);
+    expect(drawLayout(buildLayout(buildRakeInputs()), { maxHeight: 150 }).height).toBe(150);
   });
 
   test('a width of 0 gives no shapes', () => {
-    expect(draw(buildLayout(), { width: 0 }).shapes).toEqual([]);
+    expect(drawLayout(buildLayout(), { width: 0 }).shapes).toEqual([]);
   });
 });
 

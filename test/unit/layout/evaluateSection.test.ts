@@ -8,19 +8,19 @@ import {
 
 const LIMITS = { maxOpeningMm: 101.6, triangleLimitMm: 152.4 };
 
-function evaluate(inputs, widthMm = 38.1) {
+function evaluateInputs(inputs, widthMm = 38.1) {
   return evaluateSection(inputs, { widthMm, narrowestWidthMm: widthMm }, LIMITS);
 }
 
 test('a failing stair triangle fails a section whose gaps pass', () => {
-  const result = evaluate(
+  const result = evaluateInputs(
     buildRakeInputs({ slope: buildSlope({ railClearanceMm: inchesToMm(2) }) }),
   );
   expect(result).toMatchObject({ status: 'fail', layout: { status: 'pass' } });
 });
 
 test('a passing stair triangle does not pass failing gaps', () => {
-  const result = evaluate(
+  const result = evaluateInputs(
     buildRakeInputs({ slope: buildSlope({ railClearanceMm: 0 }), overrideCount: 9 }),
   );
   expect(result).toMatchObject({ status: 'fail', triangle: { status: 'pass' } });
@@ -28,20 +28,21 @@ test('a passing stair triangle does not pass failing gaps', () => {
 
 test('the stair triangle never sets the count', () => {
   expect(
-    evaluate(buildRakeInputs({ slope: buildSlope({ railClearanceMm: inchesToMm(2) }) }))
+    evaluateInputs(buildRakeInputs({ slope: buildSlope({ railClearanceMm: inchesToMm(2) }) }))
       .balusterCount,
   ).toBe(10);
 });
 
 test('accepts a rise equal to the tread', () => {
   expect(
-    evaluate(buildRakeInputs({ slope: buildSlope({ riseMm: 203.2, treadMm: 203.2 }) })).status,
+    evaluateInputs(buildRakeInputs({ slope: buildSlope({ riseMm: 203.2, treadMm: 203.2 }) }))
+      .status,
   ).toBe('pass');
 });
 
 test('a bottom rail over twelve 10" treads takes 27 iron balusters', () => {
   expect(
-    evaluate(buildRakeInputs({ runLengthMm: inchesToMm(120), runAxis: 'horizontal' }), 12.7)
+    evaluateInputs(buildRakeInputs({ runLengthMm: inchesToMm(120), runAxis: 'horizontal' }), 12.7)
       .balusterCount,
   ).toBe(27);
 });
@@ -53,19 +54,20 @@ test.each([
   [4, false],
 ])('a gap of %d" has isTight %s', (gap, isTight) => {
   expect(
-    evaluate(buildFlatInputs({ runLengthMm: inchesToMm(2 * gap + 1.5), overrideCount: 1 })).isTight,
+    evaluateInputs(buildFlatInputs({ runLengthMm: inchesToMm(2 * gap + 1.5), overrideCount: 1 }))
+      .isTight,
   ).toBe(isTight);
 });
 
 test('a bracket allowance shortens the rail at both ends', () => {
   expect(
-    evaluate(buildFlatInputs({ bracketAllowanceMm: inchesToMm(0.25) })).railCutLengthMm,
+    evaluateInputs(buildFlatInputs({ bracketAllowanceMm: inchesToMm(0.25) })).railCutLengthMm,
   ).toBeCloseTo(inchesToMm(71.5));
 });
 
 test('a bracket allowance does not change the layout', () => {
-  expect(evaluate(buildFlatInputs({ bracketAllowanceMm: inchesToMm(2) })).layout).toEqual(
-    evaluate(buildFlatInputs()).layout,
+  expect(evaluateInputs(buildFlatInputs({ bracketAllowanceMm: inchesToMm(2) })).layout).toEqual(
+    evaluateInputs(buildFlatInputs()).layout,
   );
 });
 
@@ -82,7 +84,7 @@ test.each([
   ],
   ['of NaN', buildFlatInputs({ bracketAllowanceMm: NaN }), 'negative'],
 ])('refuses a bracket allowance %s', (_, inputs, code) => {
-  expect(evaluate(inputs).error).toMatchObject({ field: 'bracketAllowance', code });
+  expect(evaluateInputs(inputs).error).toMatchObject({ field: 'bracketAllowance', code });
 });
 
 test.each([
@@ -91,7 +93,7 @@ test.each([
   [{ treadMm: Infinity }, 'tread', 'tooLong'],
   [{ railClearanceMm: -1 }, 'railClearance', 'negative'],
 ])('a slope with %j is invalid at %s with %s', (overrides, field, code) => {
-  expect(evaluate(buildRakeInputs({ slope: buildSlope(overrides) })).error).toEqual({
+  expect(evaluateInputs(buildRakeInputs({ slope: buildSlope(overrides) })).error).toEqual({
     field,
     code,
   });
