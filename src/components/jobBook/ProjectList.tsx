@@ -16,6 +16,9 @@ interface ProjectListProps {
   onEndReached: () => void;
 }
 
+/** At the default, a search renders more cards off screen than on it. */
+const DRAW_DISTANCE = 100;
+
 export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
   const listRef = useRef<FlashListRef<ProjectSummary>>(null);
   const openSwipeableRef = useRef<SwipeableMethods>(null);
@@ -43,6 +46,7 @@ export function ProjectList({ data, footer, onEndReached }: ProjectListProps) {
       renderItem={({ item }) => (
         <SwipeableProjectCard project={item} onSwipeStart={replaceOpenSwipeable} />
       )}
+      drawDistance={DRAW_DISTANCE}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       // Otherwise a project that moves to the top is inserted above the viewport.
