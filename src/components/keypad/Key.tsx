@@ -26,19 +26,17 @@ interface KeyProps {
   onPress: () => void;
 }
 
-const TALL_KEY_HEIGHT = 50;
 /** Eight fraction keys share a row, so their text is bounded by the key's width. */
 const FRACTION_SIZE_PER_CONTENT_WIDTH = 0.048;
 
 export function Key({ look, label, icon, isDisabled = false, onPress }: KeyProps) {
   const styles = useStyles();
-  const { colors, minTouchSize } = useTheme();
+  const { colors } = useTheme();
   const { haptics } = useServices();
-  const { isShort, contentWidth } = useContentSize();
+  const { contentWidth } = useContentSize();
   const { fill, content, variant } = KEY_LOOKS[look];
 
   const isFraction = variant === 'keySmall';
-  const height = isShort || isFraction ? minTouchSize : Math.max(minTouchSize, TALL_KEY_HEIGHT);
   const fractionSize = Math.min(contentWidth * FRACTION_SIZE_PER_CONTENT_WIDTH, 20);
 
   return (
@@ -49,7 +47,7 @@ export function Key({ look, label, icon, isDisabled = false, onPress }: KeyProps
         haptics.playKeyPress();
         onPress();
       }}
-      style={[styles.key, { height, backgroundColor: colors[fill] }]}
+      style={[styles.key, { backgroundColor: colors[fill] }]}
     >
       {icon ? (
         <Icon name={icon} size={24} color={content} />

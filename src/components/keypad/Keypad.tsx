@@ -12,7 +12,7 @@ import { TextButton } from '../ui/TextButton';
 import { KeyGrid } from './KeyGrid';
 
 /** The app's own keyboard for lengths. `Screen` mounts it while one of its fields is active. */
-export function Keypad({ summary }: { summary: ReactNode }) {
+export function Keypad({ summary, hasFooter }: { summary: ReactNode; hasFooter: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -45,7 +45,7 @@ export function Keypad({ summary }: { summary: ReactNode }) {
         </View>
       </View>
       <View style={styles.column}>
-        <KeyGrid />
+        <KeyGrid hasFooter={hasFooter} />
       </View>
     </View>
   );

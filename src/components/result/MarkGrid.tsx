@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useContentSize } from '@/hooks/useContentSize';
 import type { MarkDescription } from '@/lib/messages/types';
+import { getFigureWidthEm } from '@/lib/theme/figureRuns';
 import { SPACING } from '@/lib/theme/metrics';
+import { TEXT_VARIANTS } from '@/lib/theme/typography';
 
 import { Card } from '../ui/Card';
 import { LengthText } from '../ui/LengthText';
@@ -17,18 +19,30 @@ interface MarkGridProps {
   onPressMark?: (index: number) => void;
 }
 
-const MIN_COLUMN_WIDTH = 136;
+/** Keeps a mark's number well clear of its length, so that 10 and 51 cannot read as 1051. */
+const NUMBER_WIDTH = 24;
+const CELL_PADDING = SPACING.md;
 
 /** The marks run down the first column, then down the second. */
 export function MarkGrid({ marks, onPressMark }: MarkGridProps) {
   const styles = useStyles();
   const { contentWidth, textScale } = useContentSize();
   const hasDetails = marks.some(({ detail }) => detail !== null);
-  const hasTwoColumns = contentWidth >= 2 * MIN_COLUMN_WIDTH * textScale && !hasDetails;
+  const markWidth =
+    Math.max(...marks.map(({ text }) => getFigureWidthEm(text))) * TEXT_VARIANTS.figure.fontSize;
+  const cellWidth = (NUMBER_WIDTH + markWidth) * textScale + 2 * CELL_PADDING;
+  const hasTwoColumns = contentWidth >= 2 * cellWidth && !hasDetails;
   const rowCount = hasTwoColumns ? Math.ceil(marks.length / 2) : marks.length;
 
   const cells = marks.map(({ text, detail }, index) => (
-    <MarkCell key={index} index={index} text={text} detail={detail} onPress={onPressMark} />
+    <MarkCell
+      key={index}
+      index={index}
+      numberWidth={NUMBER_WIDTH * textScale}
+      text={text}
+      detail={detail}
+      onPress={onPressMark}
+    />
   ));
 
   return (
@@ -43,15 +57,22 @@ export function MarkGrid({ marks, onPressMark }: MarkGridProps) {
 
 interface MarkCellProps extends Pick<MarkDescription, 'text' | 'detail'> {
   index: number;
+  numberWidth: number;
   onPress?: (index: number) => void;
 }
 
-const MarkCell = memo(function MarkCell({ index, text, detail, onPress }: MarkCellProps) {
+const MarkCell = memo(function MarkCell({
+  index,
+  numberWidth,
+  text,
+  detail,
+  onPress,
+}: MarkCellProps) {
   const styles = useStyles();
   const label = `Mark ${index + 1}: ${text}${detail === null ? '' : `, ${detail}`}`;
   const content = (
     <>
-      <Text variant="label" color="mutedText" style={styles.number}>
+      <Text variant="label" color="mutedText" style={{ minWidth: numberWidth }}>
         {index + 1}
       </Text>
       <LengthText>{text}</LengthText>
@@ -74,7 +95,7 @@ const MarkCell = memo(function MarkCell({ index, text, detail, onPress }: MarkCe
   );
 });
 
-const useStyles = createStylesHook(({ colors, borderWidth, minTouchSize, typeScale }) => ({
+const useStyles = createStylesHook(({ colors, borderWidth, minTouchSize }) => ({
   grid: { flexDirection: 'row' },
   // The negative margin hides the last row's border behind the card's.
   column: { flex: 1, marginBottom: -borderWidth },
@@ -84,10 +105,9 @@ const useStyles = createStylesHook(({ colors, borderWidth, minTouchSize, typeSca
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingLeft: SPACING.md,
+    paddingLeft: CELL_PADDING,
     borderBottomWidth: borderWidth,
     borderColor: colors.border,
   },
-  number: { minWidth: 22 * typeScale },
   detail: { flex: 1, paddingRight: 14 },
 }));

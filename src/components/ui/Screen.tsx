@@ -81,7 +81,7 @@ function ScreenLayout({
           </KeyboardStickyView>
         ) : null}
       </View>
-      {isKeypadOpen && <Keypad summary={keypadSummary} />}
+      {isKeypadOpen && <Keypad summary={keypadSummary} hasFooter={Boolean(footer)} />}
       {isFocused && <DialogHost />}
     </View>
   );
