@@ -21,6 +21,8 @@ function createScreenProject(platform) {
 module.exports = {
   // With a cold cache, the first screen test of a run also compiles every route.
   testTimeout: 180_000,
+  // Each screen test file loads the whole app, and a worker keeps part of that memory.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       displayName: 'unit',
