@@ -2,6 +2,7 @@ import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { readSection } from '@/lib/database/sections';
+import { evaluateDraft } from '@/lib/draft/evaluateDraft';
 import {
   getMarksKey,
   readMarkingPosition,
@@ -10,8 +11,8 @@ import {
 import { createQuickCalcSubject, createSectionSubject } from '@/lib/marking/markingSubject';
 import { describeMarking } from '@/lib/messages/describeMarking';
 import { useAppData } from '@/providers/AppDataProvider';
+import { useQuickCalcStore } from '@/providers/QuickCalcProvider';
 
-import { useQuickCalc } from './useQuickCalc';
 import { useStores } from './useStores';
 
 /** Reopens the mark that was showing when the process ended, if the marks are unchanged. Mount it once. */
@@ -20,10 +21,13 @@ export function useResumeMarking(): void {
   const pathname = usePathname();
   const { database, keyValueStore } = useStores();
   const { settings, catalog, isDisclaimerAccepted } = useAppData();
-  const { evaluation } = useQuickCalc();
+  const quickCalcStore = useQuickCalcStore();
 
   async function readSubject(sectionId: string | null) {
-    if (sectionId === null) return createQuickCalcSubject(evaluation);
+    if (sectionId === null) {
+      const { draft } = quickCalcStore.getState();
+      return draft && createQuickCalcSubject(evaluateDraft(draft, catalog, settings));
+    }
     const section = await readSection(database, sectionId);
     return section && createSectionSubject(section, catalog);
   }

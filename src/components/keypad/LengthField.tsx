@@ -21,7 +21,7 @@ export function LengthField({ value, onChange, ...props }: LengthFieldProps) {
       mode="length"
       text={text}
       suffix={getImpliedUnit(text, units)}
-      isPartial={isPartialLength(text, units)}
+      isPartial={props.error !== undefined && isPartialLength(text, units)}
       onChangeText={(nextText) => onChange({ kind: 'typed', text: nextText, units })}
       {...props}
     />
