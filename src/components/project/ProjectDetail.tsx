@@ -4,9 +4,8 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
-import { StorageError } from '@/lib/database/errors';
 import { LIMITS } from '@/lib/jobs/limits';
-import { describeSaveError } from '@/lib/messages/describeStorageError';
+import { SECTION_LIMIT_MESSAGE } from '@/lib/messages/describeStorageError';
 
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -26,10 +25,7 @@ export function ProjectDetail({ project, sections }: ProjectWithSections) {
     if (sections.length < LIMITS.sectionsPerProject) {
       router.navigate({ pathname, params: { projectId: project.id } });
     } else {
-      showMessage(
-        'This project is full',
-        describeSaveError(new StorageError({ code: 'sectionLimit' })),
-      );
+      showMessage('This project is full', SECTION_LIMIT_MESSAGE);
     }
   }
 

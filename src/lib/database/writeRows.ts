@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../splitIntoChunks';
 import type { SqlValue } from '../storage/types';
 import type { Transaction } from './types';
 
@@ -41,9 +42,7 @@ export function createPlaceholders(count: number): string {
 }
 
 export function splitIntoBatches<Item>(items: Item[], batchSize = ROWS_PER_STATEMENT): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
+  return splitIntoChunks(items, batchSize);
 }
 
 async function runInserts(

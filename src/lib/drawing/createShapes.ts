@@ -1,3 +1,4 @@
+import { widenMixedNumbers } from '../theme/typography';
 import { roundCoordinate, type Point } from './geometry';
 import type { Paint, Shape } from './shapes';
 
@@ -22,11 +23,6 @@ export function createStroke(paint: Paint, width: number, paths: string[]): Shap
   return paths.length === 0 ? [] : [{ kind: 'stroke', paint, width, path: paths.join('') }];
 }
 
-/** SVG collapses repeated spaces, and a single one lets `1 1/2"` read as `11/2"`. */
-function typesetLengths(text: string): string {
-  return text.replace(/(\d)\s(?=\d+\/\d)/g, '$1\u00A0\u00A0');
-}
-
 export function estimateLabelWidth(text: string, size: number): number {
   return [...text].reduce(
     (width, character) => width + (WIDTHS_EM[character] ?? DEFAULT_WIDTH_EM) * size,
@@ -41,7 +37,7 @@ export function createLabel(
 ): Shape {
   return {
     kind: 'text',
-    text: typesetLengths(text),
+    text: widenMixedNumbers(text),
     x: roundCoordinate(x),
     y: roundCoordinate(y),
     size: roundCoordinate(style.size),

@@ -58,10 +58,12 @@ export const FRACTION_SCALE = 2 / 3;
 
 export const MIXED_NUMBER_SPACE = /(\d) (?=\d+\/\d)/g;
 
-/**
- * Keeps each length on one line, and widens the space of a mixed number: Barlow's is so narrow that
- * `1 1/2` reads as `11/2`.
- */
+/** Barlow's space is so narrow that `1 1/2` reads as `11/2`. */
+export function widenMixedNumbers(text: string): string {
+  return text.replace(MIXED_NUMBER_SPACE, '$1\u00A0\u00A0');
+}
+
+/** Widens mixed numbers, and keeps each length on one line. */
 export function typesetLengths(text: string): string {
-  return text.replace(MIXED_NUMBER_SPACE, '$1\u00A0\u00A0').replace(/(\d) (?=mm\b)/g, '$1\u00A0');
+  return widenMixedNumbers(text).replace(/(\d) (?=mm\b)/g, '$1\u00A0');
 }

@@ -5,7 +5,7 @@ import { renderStatusIcon } from '../svg/renderBadge';
 import { layoutLines, layoutText, stackFragments, TEXT } from '../svg/text';
 import { wrapText } from '../svg/wrapText';
 import { createBlock } from './textBlocks';
-import { splitIntoChunks } from './splitIntoChunks';
+import { splitIntoChunks } from '../../splitIntoChunks';
 
 interface Callout {
   tone: 'fail' | 'warning';
