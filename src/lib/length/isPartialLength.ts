@@ -8,6 +8,7 @@ const ENDINGS = [
   '/32"',
   '/64"',
   '1/2"',
+  ' 1/2"',
   '.5',
   ',5',
   ...LENGTH_UNITS.flatMap(({ names }) => names),

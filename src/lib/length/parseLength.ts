@@ -10,7 +10,10 @@ export type { LengthError } from './errors';
 export type ParsedLength = { ok: true; lengthMm: number } | { ok: false; error: LengthError };
 
 /** An amount and its optional unit, with the separator that follows a unit: `6'-` or `6 ft, `. */
-const TERM = /([^a-z'"]+)(?:([a-z]+(?!\.)|['"])(?:-(?=.)|, )?)?/g;
+const TERM = /([^a-z'"]+)(?:([a-z]+|['"])(?:-(?=.)|, )?)?/g;
+
+/** The point or comma of `6'.3"` or `6ft,3in` may be a separator (3") or start a decimal (0.3"). */
+const AMBIGUOUS_SEPARATOR = /[a-z'](?:\.| ?,)\d/;
 
 /**
  * A bare number is inches in imperial and millimeters in metric; a written unit overrides `units`.
@@ -29,6 +32,7 @@ export function parseLength(text: string, units: Units): ParsedLength {
 function sumTerms(text: string, units: Units): number | LengthErrorCode {
   if (text === '') return 'empty';
   if (/^-[\d.,]/.test(text)) return 'negative';
+  if (AMBIGUOUS_SEPARATOR.test(text)) return 'notALength';
   const terms = [...text.matchAll(TERM)];
   if (terms.map(([term]) => term).join('') !== text) return 'notALength';
 

@@ -19,6 +19,7 @@ test.each([
   ['6\'-3 15/16"', 'imperial'],
   ['72 31/32 Inches', 'imperial'],
   ['6 ft. 3 in.', 'imperial'],
+  ['6 ft, 3 in', 'imperial'],
   ['12 feet 6 inches', 'imperial'],
   ['1 1/2"', 'metric'],
   ['6m 230mm', 'metric'],
