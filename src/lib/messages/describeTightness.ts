@@ -10,11 +10,15 @@ export function describeTight(result: ValidSectionResult, units: Units): string 
   return `Tight: within ${margin} of the limit. ${describeRemedy(result)} for more room.`;
 }
 
-export function isUnmarkable(result: ValidSectionResult, format: LengthFormat): boolean {
-  // Rounding at the finest step moves an opening by less than the tight margin.
-  if (!result.isTight || result.balusterCount === 0) return false;
+export function hasTapeMarks(result: ValidSectionResult, format: LengthFormat): boolean {
   const options = { stepMm: getTapeStepMm(format), markReference: result.inputs.markReference };
-  return getSectionMarks(result, options).marksMm.length === 0;
+  return getSectionMarks(result, options).marksMm.length > 0;
+}
+
+/** True for a PASS whose balusters no tape step can mark. */
+export function isUnmarkable(result: ValidSectionResult, format: LengthFormat): boolean {
+  // Only a tight layout qualifies: the finest step moves an opening by less than TIGHT_MARGIN_MM.
+  return result.isTight && result.balusterCount > 0 && !hasTapeMarks(result, format);
 }
 
 export function describeUnmarkable(result: ValidSectionResult): string {
@@ -33,8 +37,4 @@ function describeRemedy(result: ValidSectionResult): string {
       inputs.fixedOnCenterMm - layout.narrowestWidthMm,
     );
   return isSpacingTight ? 'Reduce the spacing' : 'Add a baluster';
-}
-
-export function hasTapeMarks(result: ValidSectionResult, format: LengthFormat): boolean {
-  return result.balusterCount > 0 && !isUnmarkable(result, format);
 }
