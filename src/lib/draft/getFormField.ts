@@ -5,6 +5,6 @@ import type { LayoutDraft } from './layoutDraft';
 export function getFormField(draft: LayoutDraft, field: LayoutField): LayoutField | null {
   if (field === 'count' || field === 'codeRule') return null;
   const isStyleWidth = field === 'balusterWidth' && draft.styleId !== null;
-  if (draft.kind === 'treads') return isStyleWidth || field === 'angle' ? 'tread' : field;
-  return isStyleWidth ? 'runLength' : field;
+  if (!isStyleWidth) return field;
+  return draft.kind === 'treads' ? 'tread' : 'runLength';
 }

@@ -18,8 +18,7 @@ const SCOPE_PHRASES: Record<CodeRule['appliesTo'], string> = {
 
 /** `IRC 2021 R312.1.3 · under 4"`. */
 export function describeRule(rule: CodeRule, units: Units): string {
-  const limit = formatLimit(rule.maxOpeningMm, units);
-  return rule.citation === '' ? `Under ${limit}` : `${rule.citation} · under ${limit}`;
+  return `${rule.citation} · under ${formatLimit(rule.maxOpeningMm, units)}`;
 }
 
 /** `Openings under 4 3/8" on stairs`. */

@@ -47,7 +47,6 @@ export const TEXT_VARIANTS = {
   detailMedium: createMetrics('medium', 14, 19, 2),
   detailStrong: createMetrics('semiBold', 14, 19, 2),
   label: createMetrics('medium', 13, 17, 2),
-  labelStrong: createMetrics('semiBold', 13, 17, 2),
   tab: createMetrics('semiBold', 12, 15, 1.3),
 };
 
