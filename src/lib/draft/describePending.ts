@@ -1,9 +1,10 @@
-import type { LayoutField } from '../layout/errors';
+import type { LayoutField, SplitField } from '../layout/errors';
 import type { DraftEvaluation } from './evaluateDraft';
+import type { PendingSplit } from './evaluateSplitDraft';
 
 export type PendingEvaluation = Exclude<DraftEvaluation, { state: 'valid' }>;
 
-const FIELD_NOUNS: Record<LayoutField, string> = {
+const FIELD_NOUNS: Record<LayoutField | SplitField, string> = {
   runLength: 'run',
   postWidth: 'post width',
   balusterWidth: 'baluster width',
@@ -18,9 +19,11 @@ const FIELD_NOUNS: Record<LayoutField, string> = {
   bracketAllowance: 'bracket allowance',
   count: 'count',
   codeRule: 'code rule',
+  overallLength: 'overall length',
+  maxOpening: 'longest opening',
 };
 
 /** What the user has to do before there is a result. */
-export function describePending({ state, field }: PendingEvaluation): string {
+export function describePending({ state, field }: PendingEvaluation | PendingSplit): string {
   return `${state === 'incomplete' ? 'Enter' : 'Check'} the ${FIELD_NOUNS[field]}`;
 }

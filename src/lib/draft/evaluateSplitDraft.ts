@@ -4,10 +4,13 @@ import { type RunSplit, type SplitInput, splitRun } from '../layout/splitRun';
 import type { LengthFormat } from '../length/units';
 import { describeSplitError } from '../messages/describeSplitError';
 import { createFieldReader, type FieldErrors, type FieldReader } from './createFieldReader';
+import { describePending } from './describePending';
 import type { LayoutDraft } from './layoutDraft';
 import type { SplitDraft } from './splitDraft';
 
-export type SplitDraftField = SplitField | 'rise' | 'tread';
+export { describePending as describePendingSplit };
+
+type SplitDraftField = SplitField | 'rise' | 'tread';
 
 export type PendingSplit = {
   state: 'incomplete' | 'invalid';
@@ -16,15 +19,6 @@ export type PendingSplit = {
 };
 
 export type SplitEvaluation = { state: 'valid'; input: SplitInput; split: RunSplit } | PendingSplit;
-
-const FIELD_NOUNS: Record<SplitDraftField, string> = {
-  overallLength: 'overall length',
-  postWidth: 'post width',
-  maxOpening: 'longest opening',
-  rise: 'rise',
-  tread: 'tread',
-  angle: 'angle',
-};
 
 function readRake(layout: LayoutDraft, reader: FieldReader<SplitDraftField>): Rake {
   const angleDeg =
@@ -61,17 +55,12 @@ export function evaluateSplitDraft(draft: SplitDraft, format: LengthFormat): Spl
   return { state: 'invalid', field, errors: { [field]: describeSplitError(error, format) } };
 }
 
-/** What the user has to do before there is a split. */
-export function describePendingSplit({ state, field }: PendingSplit): string {
-  return `${state === 'incomplete' ? 'Enter' : 'Check'} the ${FIELD_NOUNS[field]}`;
-}
-
 export function getSplitErrors(
   evaluation: SplitEvaluation,
   areEmptyFieldsErrors: boolean,
 ): FieldErrors<SplitDraftField> {
   if (evaluation.state === 'valid') return {};
   return evaluation.state === 'incomplete' && areEmptyFieldsErrors
-    ? { [evaluation.field]: describePendingSplit(evaluation) }
+    ? { [evaluation.field]: describePending(evaluation) }
     : evaluation.errors;
 }
