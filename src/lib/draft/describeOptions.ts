@@ -10,11 +10,12 @@ export function hasTriangleOptions(draft: LayoutDraft): boolean {
   return draft.kind === 'rake' && draft.angle === null;
 }
 
-/** The rare inputs that differ from their defaults, or what is on offer when none does. */
+/** Lists the optional inputs that differ from their defaults, or else the available ones. */
 export function describeOptions(draft: LayoutDraft, units: Units): string {
-  function describeOption(label: string, option: LengthDraft, defaultMm = NaN): string[] {
+  function describeOption(label: string, option: LengthDraft, defaultMm?: number): string[] {
     const parsed = parseLengthDraft(option);
-    if (!parsed.ok || isSameLength(parsed.lengthMm, defaultMm)) return [];
+    if (!parsed.ok) return [];
+    if (defaultMm !== undefined && isSameLength(parsed.lengthMm, defaultMm)) return [];
     return [`${label} ${formatExactLength(parsed.lengthMm, units)}`];
   }
 

@@ -68,12 +68,12 @@ export function getAutomaticCount(bay: Bay): number {
 /** The count whose end gap best matches the inner gap, among those that fit and pass at the ends. */
 function getFixedSpacingCount(bay: Bay, onCenterMm: number, targetMm: number): number {
   const { insideRunMm, balusterWidthMm, narrowestWidthMm } = bay;
-  const countForEndGap = (endGapMm: number, rounding: 'down' | 'up') =>
+  const getCountForEndGap = (endGapMm: number, rounding: 'down' | 'up') =>
     1 + countSteps(insideRunMm - balusterWidthMm - 2 * endGapMm, onCenterMm, rounding);
 
-  const maxCount = countForEndGap(0, 'down');
-  const minCount = countForEndGap(targetMm - (balusterWidthMm - narrowestWidthMm) / 2, 'up');
+  const maxCount = getCountForEndGap(0, 'down');
+  const minCount = getCountForEndGap(targetMm - (balusterWidthMm - narrowestWidthMm) / 2, 'up');
   // End gaps lie onCenterMm / 2 apart, so the nearest is at most onCenterMm / 4 above the inner gap.
-  const nearestCount = countForEndGap(onCenterMm - balusterWidthMm + onCenterMm / 4, 'up');
+  const nearestCount = getCountForEndGap(onCenterMm - balusterWidthMm + onCenterMm / 4, 'up');
   return Math.min(maxCount, Math.max(1, minCount, nearestCount));
 }

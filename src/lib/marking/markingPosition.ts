@@ -13,7 +13,7 @@ const markingPositionSchema = z.object({
 
 export type MarkingPosition = z.infer<typeof markingPositionSchema>;
 
-/** Two descriptions have equal keys when they put the pencil at the same points. */
+/** Two descriptions have equal keys when their reference, origin and marks are equal. */
 export function getMarksKey({ referenceLabel, originLabel, marks }: MarksDescription): string {
   return [referenceLabel, originLabel, ...marks.map(({ text }) => text)].join('|');
 }

@@ -26,15 +26,15 @@ function describeFailure(failure: BackupFailure): string {
     case 'newerVersion':
       return 'This backup was made by a newer version of Evenrail. Update the app, then restore it.';
     case 'invalidValue':
-      return `${describeDamage(failure.location)} ${failure.message}.`;
+      return `${describeErrorLocation(failure.location)} ${failure.message}.`;
     case 'missingReference':
-      return `${describeDamage(failure.location)} Its ${RECORD_NOUNS[failure.recordType]} is not in the file.`;
+      return `${describeErrorLocation(failure.location)} Its ${RECORD_NOUNS[failure.recordType]} is not in the file.`;
     case 'duplicateId':
-      return `${describeDamage(failure.location)} It is listed twice.`;
+      return `${describeErrorLocation(failure.location)} It is listed twice.`;
   }
 }
 
-function describeDamage(location: RecordLocation): string {
+function describeErrorLocation(location: RecordLocation): string {
   const parts = location.map((part) => {
     if (!('position' in part)) return `the ${part.kind}`;
     const name = part.name === null ? `number ${part.position}` : `“${part.name}”`;

@@ -39,7 +39,7 @@ export function describeFigures(result: ValidSectionResult, format: LengthFormat
   };
 }
 
-/** The headline gap, then the other when the clear gap and the widest opening differ. */
+/** The primary gap, then the other when the clear gap and the widest opening differ. */
 function describeGaps(
   result: ValidSectionResult,
   format: LengthFormat,
@@ -54,7 +54,7 @@ function describeGaps(
 
   const gap = { label: gapLabel, value: formatOpening(gapMm, maxOpeningMm, format) };
   const widest = { label: isRake ? 'Widest level opening' : 'Widest opening', value: widestValue };
-  // A gap under the limit must not headline a FAIL.
+  // The first figure of a FAIL must not be under the limit.
   return layout.status === 'fail' && isBelow(gapMm, maxOpeningMm) ? [widest, gap] : [gap, widest];
 }
 

@@ -11,7 +11,7 @@ import {
 import { roundToStep } from '../length/roundToStep';
 import { getTapeStepMm, type LengthFormat } from '../length/units';
 import { describeSpacer } from './describeSpacer';
-import { describeUnmarkable } from './describeTightness';
+import { describeUnmarkableLayout } from './describeTightness';
 import type { MarksDescription } from './types';
 
 export const MARK_REFERENCE_LABELS: Record<MarkReference, string> = {
@@ -86,5 +86,5 @@ function describeBalusterLength(
 }
 
 function describeEmptyReason(result: ValidSectionResult): string {
-  return result.balusterCount === 0 ? 'No balusters to mark.' : describeUnmarkable(result);
+  return result.balusterCount === 0 ? 'No balusters to mark.' : describeUnmarkableLayout(result);
 }

@@ -10,11 +10,14 @@ export function describePassCaveat(
 ): string | null {
   if (layout?.result.status !== 'pass') return null;
   const { result } = layout;
-  const caveats = [isUnmarkable(result, format) && 'Too tight to mark', describeUnchecked(result)];
+  const caveats = [
+    isUnmarkable(result, format) && 'Too tight to mark',
+    describeSkippedCheck(result),
+  ];
   return caveats.filter(Boolean).join(' · ') || null;
 }
 
-function describeUnchecked(result: ValidSectionResult): string | null {
+function describeSkippedCheck(result: ValidSectionResult): string | null {
   if (result.kind === 'treads') return 'Newel gaps not checked';
   const isUnchecked = result.inputs.kind === 'rake' && result.triangle.kind !== 'checked';
   return isUnchecked ? 'Stair triangle not checked' : null;

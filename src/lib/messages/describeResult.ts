@@ -3,7 +3,7 @@ import { formatLimit } from '../length/formatLength';
 import type { LengthFormat } from '../length/units';
 import { describeFigures } from './describeFigures';
 import { describeStairNotices } from './describeStairNotices';
-import { describeTight, describeUnmarkable, isUnmarkable } from './describeTightness';
+import { describeTightLayout, describeUnmarkableLayout, isUnmarkable } from './describeTightness';
 import { describeExcess } from './formatOpening';
 import type { ResultDescription } from './types';
 
@@ -11,15 +11,15 @@ export function describeResult(layout: EvaluatedLayout, format: LengthFormat): R
   const { result } = layout;
   return {
     status: result.status,
-    ...describeVerdict(layout, format),
+    ...describeStatus(layout, format),
     ...describeFigures(result, format),
-    tightNotice: result.isTight ? describeTight(result, format.units) : null,
-    unmarkableNotice: isUnmarkable(result, format) ? describeUnmarkable(result) : null,
+    tightNotice: result.isTight ? describeTightLayout(result, format.units) : null,
+    unmarkableNotice: isUnmarkable(result, format) ? describeUnmarkableLayout(result) : null,
     notices: describeStairNotices(layout, format),
   };
 }
 
-function describeVerdict(
+function describeStatus(
   { result, rule }: EvaluatedLayout,
   format: LengthFormat,
 ): Pick<ResultDescription, 'reason' | 'citation'> {

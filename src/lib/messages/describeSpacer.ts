@@ -8,7 +8,7 @@ import { getTapeStepMm, type LengthFormat } from '../length/units';
 import { formatOpening, roundOpening } from './formatOpening';
 
 /** The horizontal openings left by stepping along with a block cut to a displayed gap. */
-interface SpacerTrial {
+interface SpacerSimulation {
   blockMm: number;
   openingsMm: number[];
 }
@@ -18,11 +18,11 @@ export function describeSpacer(result: ValidSectionResult, format: LengthFormat)
   const { status, maxOpeningMm } = result.layout;
   if (status === 'fail' || result.balusterCount === 0) return null;
 
-  const trials =
+  const simulations =
     result.kind === 'treads'
       ? [simulateTreadSpacer(result, format)]
       : simulateRailSpacers(result, format);
-  for (const { blockMm, openingsMm } of trials) {
+  for (const { blockMm, openingsMm } of simulations) {
     const widestMm = Math.max(...openingsMm);
     if (isBelow(widestMm, maxOpeningMm)) continue;
     const block = formatExactLength(blockMm, format.units);
@@ -35,10 +35,13 @@ export function describeSpacer(result: ValidSectionResult, format: LengthFormat)
 }
 
 /** A rake displays two gaps, so a block may be cut to the level one or to the one along the rail. */
-function simulateRailSpacers({ inputs, layout }: RailResult, format: LengthFormat): SpacerTrial[] {
+function simulateRailSpacers(
+  { inputs, layout }: RailResult,
+  format: LengthFormat,
+): SpacerSimulation[] {
   const { angleDeg, clearGapMm } = layout;
   const widthMm = toAlongRail(layout.balusterWidthMm, angleDeg);
-  const simulate = (blockMm: number, gapMm: number) => {
+  const simulateBlock = (blockMm: number, gapMm: number) => {
     const firstGapMm = inputs.fixedOnCenterMm === null ? gapMm : layout.endGapMm;
     const centersMm = layout.centerMarksMm.map(
       (_, index) => firstGapMm + widthMm / 2 + index * (gapMm + widthMm),
@@ -51,13 +54,13 @@ function simulateRailSpacers({ inputs, layout }: RailResult, format: LengthForma
     layout.maxOpeningMm,
     format,
   );
-  const levelTrial = simulate(levelBlockMm, toAlongRail(levelBlockMm, angleDeg));
-  if (inputs.kind === 'flat') return [levelTrial];
+  const levelSimulation = simulateBlock(levelBlockMm, toAlongRail(levelBlockMm, angleDeg));
+  if (inputs.kind === 'flat') return [levelSimulation];
   const slopedBlockMm = roundToStep(clearGapMm, getTapeStepMm(format));
-  return [levelTrial, simulate(slopedBlockMm, slopedBlockMm)];
+  return [levelSimulation, simulateBlock(slopedBlockMm, slopedBlockMm)];
 }
 
-function simulateTreadSpacer({ layout }: TreadResult, format: LengthFormat): SpacerTrial {
+function simulateTreadSpacer({ layout }: TreadResult, format: LengthFormat): SpacerSimulation {
   const blockMm = roundOpening(layout.clearGapMm, layout.maxOpeningMm, format);
   const centersMm = layout.centerMarksMm.map(
     (_, index) => index * (blockMm + layout.balusterWidthMm),

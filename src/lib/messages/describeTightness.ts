@@ -5,7 +5,7 @@ import { formatLength } from '../length/formatLength';
 import { isAtMost } from '../length/tolerance';
 import { getTapeStepMm, type LengthFormat, type Units } from '../length/units';
 
-export function describeTight(result: ValidSectionResult, units: Units): string {
+export function describeTightLayout(result: ValidSectionResult, units: Units): string {
   const margin = formatLength(TIGHT_MARGIN_MM, { units, precision: 16 }, 'up');
   return `Tight: within ${margin} of the limit. ${describeRemedy(result)} for more room.`;
 }
@@ -21,7 +21,7 @@ export function isUnmarkable(result: ValidSectionResult, format: LengthFormat): 
   return result.isTight && result.balusterCount > 0 && !hasTapeMarks(result, format);
 }
 
-export function describeUnmarkable(result: ValidSectionResult): string {
+export function describeUnmarkableLayout(result: ValidSectionResult): string {
   return `Too tight to mark with a tape. ${describeRemedy(result)}.`;
 }
 

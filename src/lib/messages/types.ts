@@ -19,7 +19,7 @@ export interface ResultDescription {
   citation: string;
   /** The number that − and + change. Examples: `13` Balusters, `3` Per tread. */
   count: LabeledValue;
-  /** The two headline figures; the first is always the inspected gap. */
+  /** The two primary figures; the first is a horizontal gap or opening. */
   figures: [LabeledValue, LabeledValue];
   /** Secondary figures that only some layouts have. Empty for a plain flat rail. */
   details: LabeledValue[];

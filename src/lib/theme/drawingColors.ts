@@ -2,7 +2,7 @@ import type { DrawingColors } from './types';
 
 const TAPE = { tape: '#FFC629', tapeInk: '#17191C' };
 
-export const DRAWING_ON_PAPER: DrawingColors = {
+export const DRAWING_ON_LIGHT: DrawingColors = {
   palette: {
     ...TAPE,
     frame: '#17191C',
@@ -26,7 +26,7 @@ export const DRAWING_ON_PAPER: DrawingColors = {
   },
 };
 
-export const DRAWING_ON_INK: DrawingColors = {
+export const DRAWING_ON_DARK: DrawingColors = {
   palette: {
     ...TAPE,
     frame: '#6B727D',
@@ -50,7 +50,7 @@ export const DRAWING_ON_INK: DrawingColors = {
   },
 };
 
-export const DRAWING_IN_SUNLIGHT: DrawingColors = {
+export const DRAWING_HIGH_CONTRAST: DrawingColors = {
   palette: {
     tape: '#FFD400',
     tapeInk: '#000000',

@@ -1,4 +1,4 @@
-import { DRAWING_IN_SUNLIGHT, DRAWING_ON_INK, DRAWING_ON_PAPER } from './drawingColors';
+import { DRAWING_HIGH_CONTRAST, DRAWING_ON_DARK, DRAWING_ON_LIGHT } from './drawingColors';
 import type { Theme } from './types';
 
 export const LIGHT_THEME: Theme = {
@@ -41,7 +41,7 @@ export const LIGHT_THEME: Theme = {
     warningTint: '#FFF1C7',
     warningText: '#664700',
   },
-  drawing: { card: DRAWING_ON_INK, surface: DRAWING_ON_PAPER },
+  drawing: { card: DRAWING_ON_DARK, surface: DRAWING_ON_LIGHT },
   borderWidth: 1,
   outlineWidth: 0,
   typeScale: 1,
@@ -80,7 +80,7 @@ export const DARK_THEME: Theme = {
     warningTint: '#33290C',
     warningText: '#FFD45E',
   },
-  drawing: { card: DRAWING_ON_INK, surface: DRAWING_ON_INK },
+  drawing: { card: DRAWING_ON_DARK, surface: DRAWING_ON_DARK },
   barContentStyle: 'light',
   keyboardAppearance: 'dark',
 };
@@ -125,7 +125,7 @@ export const WORKSITE_THEME: Theme = {
     warningTint: '#FFF7CC',
     warningText: '#000000',
   },
-  drawing: { card: DRAWING_IN_SUNLIGHT, surface: DRAWING_IN_SUNLIGHT },
+  drawing: { card: DRAWING_HIGH_CONTRAST, surface: DRAWING_HIGH_CONTRAST },
   borderWidth: 2,
   outlineWidth: 2,
   typeScale: 1.3,

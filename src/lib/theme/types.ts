@@ -49,7 +49,7 @@ export interface ThemeColors {
 
 export type ColorRole = keyof ThemeColors;
 
-/** What a drawing sits on: the result card, or the screen and its surfaces. */
+/** The background of a drawing: the result card, or the screen and its surfaces. */
 export type DrawingGround = 'card' | 'surface';
 
 export interface DrawingColors {
