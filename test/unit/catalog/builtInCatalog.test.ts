@@ -19,7 +19,7 @@ test.each(BUILT_IN_STYLES)('$name lays out a passing 72" rail', ({ id }) => {
   );
 });
 
-test('the rules have their published limits under stable ids', () => {
+test('the rules have their documented limits under stable ids', () => {
   expect(
     BUILT_IN_RULES.map((rule) => [
       rule.id,

@@ -8,10 +8,10 @@ import {
   BUILT_IN_CATALOG,
 } from '../../support/layoutBuilders';
 
-const evaluate = (overrides) => evaluateSpec(buildSpec(overrides), BUILT_IN_CATALOG);
+const evaluateOverrides = (overrides) => evaluateSpec(buildSpec(overrides), BUILT_IN_CATALOG);
 
 test('returns the result with its style and rule', () => {
-  expect(evaluate().layout).toMatchObject({
+  expect(evaluateOverrides().layout).toMatchObject({
     result: { balusterCount: 13 },
     style: { name: 'Wood 2x2' },
     rule: { name: 'Guard openings' },
@@ -19,11 +19,13 @@ test('returns the result with its style and rule', () => {
 });
 
 test('a custom width has no style', () => {
-  expect(evaluate({ baluster: buildCustomChoice(38.1) }).layout.style).toBeNull();
+  expect(evaluateOverrides({ baluster: buildCustomChoice(38.1) }).layout.style).toBeNull();
 });
 
 test('a stair-only rule covers balusters on treads', () => {
-  expect(evaluate({ inputs: buildTreadInputs(), codeRuleId: 'irc-stair-guard' }).ok).toBe(true);
+  expect(evaluateOverrides({ inputs: buildTreadInputs(), codeRuleId: 'irc-stair-guard' }).ok).toBe(
+    true,
+  );
 });
 
 test.each([
@@ -32,5 +34,5 @@ test.each([
   ['ruleNotApplicable', { codeRuleId: 'irc-stair-guard' }],
   ['notPositive', { inputs: buildFlatInputs({ runLengthMm: 0 }) }],
 ])('reports %s as an error', (code, overrides) => {
-  expect(evaluate(overrides)).toMatchObject({ ok: false, error: { code } });
+  expect(evaluateOverrides(overrides)).toMatchObject({ ok: false, error: { code } });
 });

@@ -1,5 +1,5 @@
-import { BUILT_IN_STYLES } from '../../../src/lib/catalog/builtInCatalog';
-import { searchStyles } from '../../../src/lib/catalog/searchStyles';
+import { BUILT_IN_STYLES } from '@/lib/catalog/builtInCatalog';
+import { searchStyles } from '@/lib/catalog/searchStyles';
 import { buildStyle } from '../../support/jobBuilders';
 
 const CUSTOM_STYLE = { ...buildStyle({ name: 'Ipê No. 7' }), id: 'custom', builtIn: false };

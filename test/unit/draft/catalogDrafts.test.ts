@@ -1,6 +1,6 @@
-import { BUILT_IN_RULES, BUILT_IN_STYLES } from '../../../src/lib/catalog/builtInCatalog';
-import { createRuleDraft, evaluateRuleDraft } from '../../../src/lib/draft/ruleDraft';
-import { createStyleDraft, evaluateStyleDraft } from '../../../src/lib/draft/styleDraft';
+import { BUILT_IN_RULES, BUILT_IN_STYLES } from '@/lib/catalog/builtInCatalog';
+import { createRuleDraft, evaluateRuleDraft } from '@/lib/draft/ruleDraft';
+import { createStyleDraft, evaluateStyleDraft } from '@/lib/draft/styleDraft';
 import { buildRule, buildStyle } from '../../support/jobBuilders';
 
 const typeLength = (text) => ({ kind: 'typed', text, units: 'imperial' });

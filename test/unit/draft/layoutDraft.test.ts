@@ -123,13 +123,13 @@ describe('updateDraft', () => {
     expect(applyChanges(buildDraft({ overrideCount: 15 }), changes).overrideCount).toBe(15);
   });
 
-  test('a stair-only rule gives way to the default rule on a flat rail', () => {
+  test('the default rule replaces a stair-only rule on a flat rail', () => {
     const draft = buildDraft({ kind: 'rake', codeRuleId: 'irc-stair-guard' });
 
     expect(applyChanges(draft, { kind: 'flat' }).codeRuleId).toBe(DEFAULT_RULE_ID);
   });
 
-  test('a default rule that does not cover the rail gives way to the next fallback', () => {
+  test('the next fallback replaces a default rule that does not cover the rail', () => {
     const draft = buildDraft({ kind: 'rake', codeRuleId: 'irc-stair-guard' });
 
     const nextDraft = updateDraft(draft, { kind: 'flat' }, BUILT_IN_CATALOG, [

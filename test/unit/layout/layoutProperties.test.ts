@@ -54,7 +54,7 @@ test('the automatic count keeps the widest opening 1 mm under the limit', () => 
   );
 });
 
-test('one baluster fewer than the automatic count does not', () => {
+test('one baluster fewer than the automatic count leaves less than 1 mm of margin', () => {
   fc.assert(
     fc.property(anyInput, (input) => {
       const overrideCount = calculateLayout(input).balusterCount - 1;

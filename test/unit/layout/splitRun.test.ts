@@ -75,7 +75,7 @@ describe('for any run', () => {
     );
   });
 
-  test('one bay fewer would exceed it', () => {
+  test('one bay fewer would exceed the longest opening', () => {
     assertForAnySplit(({ bayCount, postMm, overallLengthMm, maxOpeningMm }) => {
       expect((bayCount - 1) * maxOpeningMm + bayCount * postMm).toBeLessThan(overallLengthMm);
     });

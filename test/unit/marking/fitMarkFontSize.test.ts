@@ -1,4 +1,4 @@
-import { fitMarkFontSize } from '../../../src/lib/marking/fitMarkFontSize';
+import { fitMarkFontSize } from '@/lib/marking/fitMarkFontSize';
 
 // The widths are sums of the advance widths in Barlow Semi Condensed Bold.
 test.each([

@@ -1,4 +1,4 @@
-import { parseMarkIndex } from '../../../src/lib/marking/parseMarkIndex';
+import { parseMarkIndex } from '@/lib/marking/parseMarkIndex';
 
 test('the index of the last mark is accepted', () => {
   expect(parseMarkIndex('12', 13)).toBe(12);

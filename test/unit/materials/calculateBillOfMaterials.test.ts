@@ -9,14 +9,14 @@ import {
   inchesToMm,
 } from '../../support/layoutBuilders';
 
-const calculate = (...sections) =>
+const calculateBill = (...sections) =>
   calculateBillOfMaterials(
     sections.map((section) => buildSection(section)),
     BUILT_IN_CATALOG,
   );
 
 test('sums the balusters of all sections and their quantities', () => {
-  expect(calculate({ quantity: 3 }, {}).totals).toEqual({
+  expect(calculateBill({ quantity: 3 }, {}).totals).toEqual({
     balusterCount: 52,
     spareCount: 3,
     orderCount: 55,
@@ -31,12 +31,12 @@ test.each([
   [7, 7],
 ])('%d sections of 20 balusters have exactly %d spares', (quantity, spareCount) => {
   expect(
-    calculate({ quantity, inputs: buildFlatInputs({ overrideCount: 20 }) }).totals.spareCount,
+    calculateBill({ quantity, inputs: buildFlatInputs({ overrideCount: 20 }) }).totals.spareCount,
   ).toBe(spareCount);
 });
 
 test('has a row with its own spares for each style and length', () => {
-  const { balusters } = calculate(
+  const { balusters } = calculateBill(
     {},
     { balusterHeightMm: inchesToMm(36) },
     { balusterHeightMm: 800 },
@@ -50,19 +50,20 @@ test('has a row with its own spares for each style and length', () => {
 });
 
 test('a custom width without a height has no linear length', () => {
-  expect(calculate({ baluster: buildCustomChoice(38.1) }).balusters).toMatchObject([
+  expect(calculateBill({ baluster: buildCustomChoice(38.1) }).balusters).toMatchObject([
     { count: 13, lengthMm: null, linearLengthMm: null },
   ]);
 });
 
 test('different custom widths have separate rows', () => {
   expect(
-    calculate({ baluster: buildCustomChoice(38) }, { baluster: buildCustomChoice(39) }).balusters,
+    calculateBill({ baluster: buildCustomChoice(38) }, { baluster: buildCustomChoice(39) })
+      .balusters,
   ).toHaveLength(2);
 });
 
 test('each baluster of a tread has a row for its length', () => {
-  const { balusters } = calculate({
+  const { balusters } = calculateBill({
     inputs: buildTreadInputs({ riseMm: 200, overrideCount: 2 }),
     quantity: 2,
     balusterHeightMm: 800,
@@ -75,12 +76,12 @@ test('each baluster of a tread has a row for its length', () => {
 
 test('a failing section is counted and named', () => {
   expect(
-    calculate({ label: 'Gate', inputs: buildFlatInputs({ overrideCount: 11 }) }),
+    calculateBill({ label: 'Gate', inputs: buildFlatInputs({ overrideCount: 11 }) }),
   ).toMatchObject({ totals: { balusterCount: 11 }, failingSectionLabels: ['Gate'] });
 });
 
 test('an invalid section is left out and named', () => {
-  expect(calculate({ label: 'Gate', codeRuleId: 'deleted' })).toMatchObject({
+  expect(calculateBill({ label: 'Gate', codeRuleId: 'deleted' })).toMatchObject({
     balusters: [],
     rails: [],
     posts: [],
@@ -90,14 +91,14 @@ test('an invalid section is left out and named', () => {
 
 test('rails are listed at their cut length', () => {
   const inputs = buildFlatInputs({ runLengthMm: 1800, bracketAllowanceMm: 5 });
-  expect(calculate({ inputs, quantity: 2 }, { inputs }).rails).toEqual([
+  expect(calculateBill({ inputs, quantity: 2 }, { inputs }).rails).toEqual([
     { lengthMm: 1790, count: 3 },
   ]);
 });
 
 test('posts are grouped by width, with a set count replacing quantity + 1', () => {
   const inputs = buildFlatInputs({ postWidthMm: 90 });
-  const { posts } = calculate(
+  const { posts } = calculateBill(
     { inputs, quantity: 2 },
     { inputs, postCount: 1 },
     { postCount: 0 },

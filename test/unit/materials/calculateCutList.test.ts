@@ -7,10 +7,10 @@ import {
   BUILT_IN_CATALOG,
 } from '../../support/layoutBuilders';
 
-const calculate = (section) => calculateCutList([buildSection(section)], BUILT_IN_CATALOG);
+const calculateRows = (section) => calculateCutList([buildSection(section)], BUILT_IN_CATALOG);
 
 test('a flat section has two rails and its balusters, cut square', () => {
-  const rows = calculate({
+  const rows = calculateRows({
     inputs: buildFlatInputs({ runLengthMm: 1800, bracketAllowanceMm: 5 }),
     quantity: 2,
     balusterHeightMm: 800,
@@ -23,14 +23,14 @@ test('a flat section has two rails and its balusters, cut square', () => {
 });
 
 test('every piece of a rake is cut at the stair angle', () => {
-  expect(calculate({ inputs: buildRakeInputs() }).map((row) => row.sawAngleDeg.toFixed(1))).toEqual(
-    ['36.9', '36.9', '36.9'],
-  );
+  expect(
+    calculateRows({ inputs: buildRakeInputs() }).map((row) => row.sawAngleDeg.toFixed(1)),
+  ).toEqual(['36.9', '36.9', '36.9']);
 });
 
 test('a section on treads has one row for each baluster length and no rails', () => {
   expect(
-    calculate({
+    calculateRows({
       inputs: buildTreadInputs({ riseMm: 200, overrideCount: 2 }),
       balusterHeightMm: 800,
     }),
@@ -42,10 +42,10 @@ test('a section on treads has one row for each baluster length and no rails', ()
 
 test('a section without balusters lists only its rails', () => {
   expect(
-    calculate({ inputs: buildFlatInputs({ runLengthMm: 90 }) }).map((row) => row.piece),
+    calculateRows({ inputs: buildFlatInputs({ runLengthMm: 90 }) }).map((row) => row.piece),
   ).toEqual(['topRail', 'bottomRail']);
 });
 
 test('an invalid section has no rows', () => {
-  expect(calculate({ codeRuleId: 'deleted' })).toEqual([]);
+  expect(calculateRows({ codeRuleId: 'deleted' })).toEqual([]);
 });

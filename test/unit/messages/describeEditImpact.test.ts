@@ -1,4 +1,4 @@
-import { describeEditImpact } from '../../../src/lib/messages/describeEditImpact';
+import { describeEditImpact } from '@/lib/messages/describeEditImpact';
 
 const MOVED_MARKS = {
   sectionCount: 5,

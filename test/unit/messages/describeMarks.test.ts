@@ -20,14 +20,20 @@ test.each([
   ['nearEdge', 'Near edge', '3 3/4"'],
   ['center', 'Center', '4 1/2"'],
   ['farEdge', 'Far edge', '5 1/4"'],
-])('marks the %s and keeps the first center', (markReference, referenceLabel, firstMark) => {
+])('marks the %s', (markReference, referenceLabel, firstMark) => {
   const description = describeRail(72, { markReference });
-  expect([description.referenceLabel, description.marks[0].text, description.firstCenter]).toEqual([
+  expect([description.referenceLabel, description.marks[0].text]).toEqual([
     referenceLabel,
     firstMark,
-    '4 1/2"',
   ]);
 });
+
+test.each(['nearEdge', 'center', 'farEdge'])(
+  'gives the same first center for %s marks',
+  (markReference) => {
+    expect(describeRail(72, { markReference }).firstCenter).toBe('4 1/2"');
+  },
+);
 
 test.each([
   ['from the left post face', buildFlatInputs()],

@@ -81,7 +81,7 @@ describe('the figures', () => {
     });
   });
 
-  test('headline the widest opening when only it fails', () => {
+  test('start with the widest opening when only it fails', () => {
     expect(describeSection(buildRun(72, { overrideCount: 14 }), PIN_TOP).figures[0]).toEqual({
       label: 'Widest opening',
       value: '4 1/4"',

@@ -59,9 +59,9 @@ function generateLayouts(anyInputs) {
     .filter((layout) => layout?.result.balusterCount > 0);
 }
 
-const readMm = (text) => parseLength(text, 'imperial').lengthMm;
+const parseLengthMm = (text) => parseLength(text, 'imperial').lengthMm;
 
-/** Stands a baluster at each printed mark and measures the level openings, from the inputs alone. */
+/** Positions a baluster at each printed mark and measures the level openings, from the inputs alone. */
 function measureWidestOpeningMm({ result: { inputs }, style }, marks) {
   const cosine = inputs.kind === 'rake' ? Math.cos((inputs.slope.angleDeg * Math.PI) / 180) : 1;
   const markToNearEdgeMm = { nearEdge: 0, center: style.widthMm / 2, farEdge: style.widthMm }[
@@ -70,17 +70,22 @@ function measureWidestOpeningMm({ result: { inputs }, style }, marks) {
   const insetMm = (style.widthMm - style.narrowestWidthMm) / 2;
   const leftEdgesMm = marks.map(
     ({ text }) =>
-      (readMm(text) + (inputs.bracketAllowanceMm ?? 0)) * cosine - markToNearEdgeMm + insetMm,
+      (parseLengthMm(text) + (inputs.bracketAllowanceMm ?? 0)) * cosine -
+      markToNearEdgeMm +
+      insetMm,
   );
   const rightEdgesMm = leftEdgesMm.map((edgeMm) => edgeMm + style.narrowestWidthMm);
-  const measure = (startsMm, endsMm) =>
+  const measureWidestGap = (startsMm, endsMm) =>
     Math.max(...startsMm.map((startMm, index) => endsMm[index] - startMm));
 
   if (inputs.kind === 'treads')
-    return measure(rightEdgesMm, [...leftEdgesMm.slice(1), leftEdgesMm[0] + inputs.treadMm]);
+    return measureWidestGap(rightEdgesMm, [
+      ...leftEdgesMm.slice(1),
+      leftEdgesMm[0] + inputs.treadMm,
+    ]);
   const levelRunMm = inputs.runLengthMm * (inputs.runAxis === 'slope' ? cosine : 1);
   const farPostMm = levelRunMm - (inputs.runMode === 'centerToCenter' ? inputs.postWidthMm : 0);
-  return measure([0, ...rightEdgesMm], [...leftEdgesMm, farPostMm]);
+  return measureWidestGap([0, ...rightEdgesMm], [...leftEdgesMm, farPostMm]);
 }
 
 describe.each([
@@ -124,15 +129,15 @@ describe.each([
     assertForStatus('pass', (layout, format) => {
       const { figures, details } = describeResult(layout, format);
       const gaps = [...figures, ...details].filter(({ label }) => /gap|opening/.test(label));
-      expect(Math.max(...gaps.map(({ value }) => readMm(value)))).toBeLessThan(
+      expect(Math.max(...gaps.map(({ value }) => parseLengthMm(value)))).toBeLessThan(
         layout.rule.maxOpeningMm - 1e-7,
       );
     });
   });
 
-  test('that fails never headlines a gap under the limit', () => {
+  test('that fails has a first figure at or over the limit', () => {
     assertForStatus('fail', (layout, format) => {
-      expect(readMm(describeResult(layout, format).figures[0].value)).toBeGreaterThanOrEqual(
+      expect(parseLengthMm(describeResult(layout, format).figures[0].value)).toBeGreaterThanOrEqual(
         layout.rule.maxOpeningMm,
       );
     });
@@ -141,7 +146,7 @@ describe.each([
   test('that fails never understates its excess', () => {
     assertForStatus('fail', (layout, format) => {
       const [, excess = '0'] = describeResult(layout, format).reason.split(' by ');
-      expect(layout.rule.maxOpeningMm + readMm(excess)).toBeGreaterThan(
+      expect(layout.rule.maxOpeningMm + parseLengthMm(excess)).toBeGreaterThan(
         layout.result.layout.widestOpeningMm - 1e-6,
       );
     });
