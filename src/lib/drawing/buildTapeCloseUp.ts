@@ -44,6 +44,9 @@ function selectScale(units: Units, stepMm: number): TapeScale {
 /** Draws the part of a tape around `markMm`, which is at the horizontal center. */
 export function buildTapeCloseUp(markMm: number, options: CloseUpOptions): Drawing {
   const { width, height, units, stepMm } = options;
+  // At a width of 0 every tick has the same x, and the tick loop would not terminate.
+  if (width <= 0) return { width, height, shapes: [] };
+
   const { ticks, numbered, finest, span } = selectScale(units, stepMm);
   const mark = markMm / getTapeUnitMm(units);
   const centerX = width / 2;

@@ -41,3 +41,7 @@ test('there is no tape before zero', () => {
 test('a number that the edge would cut is left out', () => {
   expect(listTexts(buildTapeCloseUp(inchesToMm(120.125), SIXTEENTHS))).toEqual(['120', '121']);
 });
+
+test('a width of 0 gives no shapes', () => {
+  expect(buildTapeCloseUp(514, { ...MILLIMETRES, width: 0 }).shapes).toEqual([]);
+});
