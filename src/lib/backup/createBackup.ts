@@ -4,6 +4,7 @@ import type { Stores } from '../database/types';
 import { logoSchema } from '../settings/schemas';
 import { readWorksiteDefault } from '../settings/worksiteDefault';
 import { discardDirectory } from '../storage/discardFiles';
+import { formatFileDate } from '../storage/formatFileDate';
 import { DIRECTORIES } from '../storage/paths';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, type Backup } from './backupSchema';
 import { BackupError } from './errors';
@@ -46,7 +47,7 @@ export async function writeBackupFile(stores: Stores): Promise<BackupFile> {
   const { createdAt } = backup;
   // A fresh directory keeps a failed write from damaging an earlier file of the same name.
   const directory = `${DIRECTORIES.backups}/${database.createId()}`;
-  const path = `${directory}/${getBackupFileName(new Date(createdAt))}`;
+  const path = `${directory}/Evenrail-backup-${formatFileDate(new Date(createdAt))}.json`;
   try {
     await files.writeText(path, text);
     const previous = await replaceLastBackup(database, { createdAt, directory });
@@ -60,9 +61,4 @@ export async function writeBackupFile(stores: Stores): Promise<BackupFile> {
 
 function getCustomEntries<Entry extends { builtIn: boolean }>(entries: Entry[]) {
   return entries.filter((entry) => !entry.builtIn).map(({ builtIn, ...fields }) => fields);
-}
-
-function getBackupFileName(date: Date): string {
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return `Evenrail-backup-${parts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
 }

@@ -1,3 +1,4 @@
+import { formatFileDate } from '../storage/formatFileDate';
 import { splitGraphemes } from './svg/measureText';
 
 const MAX_FILE_NAME_BYTES = 255;
@@ -20,14 +21,9 @@ function truncateToBytes(text: string, maxBytes: number): string {
   return result;
 }
 
-function formatIsoDate(date: Date): string {
-  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return parts.map((part) => `${part}`.padStart(2, '0')).join('-');
-}
-
 /** Example: `Back deck 2027-01-10.pdf`, with the date in the local time zone. */
 export function getPacketFileName(projectName: string, date: Date): string {
-  const suffix = ` ${formatIsoDate(date)}.pdf`;
+  const suffix = ` ${formatFileDate(date)}.pdf`;
   const safeName = projectName
     .replace(UNSAFE_CHARACTERS, ' ')
     .replace(/\.{2,}/g, '.')
