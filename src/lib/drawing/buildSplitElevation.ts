@@ -4,9 +4,8 @@ import { formatTapeLength } from '../length/formatLength';
 import type { LengthFormat } from '../length/units';
 import { getElevationHeight } from './buildElevation';
 import { createFill, createLabel, DIGIT_HEIGHT_EM, estimateLabelWidth } from './createShapes';
-import { drawDimension } from './drawDimension';
-import { drawTape, getTapeDepth } from './drawTape';
-import { DIMENSION_DEPTH_EM, TAPE_GAP } from './fitRail';
+import { drawDimension, getDimensionDepth, getDimensionOffset } from './drawDimension';
+import { drawTape, getTapeDepth, TAPE_GAP } from './drawTape';
 import { clampValue, convertToRadians, createRotation, createShear, type Point } from './geometry';
 import { traceBox } from './paths';
 import type { Drawing, Shape } from './shapes';
@@ -37,7 +36,7 @@ const MAX_POST_WIDTH = 20;
 const RAKE_RAIL_HEIGHT_RATIO = 0.2;
 
 /** Perpendicular to the rail. */
-const DEPTH_ABOVE = POST_OVERHANG + LABEL_SIZE * DIMENSION_DEPTH_EM + 1;
+const DEPTH_ABOVE = POST_OVERHANG + getDimensionDepth(LABEL_SIZE) + 1;
 const DEPTH_BELOW = POST_OVERHANG + TAPE_GAP + getTapeDepth(NUMBER_SIZE) + 1;
 
 function fitSplit(overallMm: number, angleDeg: number, width: number, height: number): SplitFit {
@@ -108,7 +107,7 @@ export function buildSplitElevation(split: RunSplit, options: SplitElevationOpti
     side: 'below',
     textSize: NUMBER_SIZE,
   });
-  const dimensionOrigin = topEdge(0, POST_OVERHANG + LABEL_SIZE * (DIMENSION_DEPTH_EM - 0.5));
+  const dimensionOrigin = topEdge(0, POST_OVERHANG + getDimensionOffset(LABEL_SIZE));
   const dimension = drawDimension(createRotation(dimensionOrigin, angleDeg), {
     label: `${formatTapeLength(lengthMm, format)} overall`,
     length: lengthMm * scale,

@@ -13,6 +13,17 @@ interface Dimension {
 const TICK_HALF_LENGTH = 3.5;
 const LABEL_MARGIN = 9;
 const MIN_LINE_LENGTH = 4;
+const DEPTH_EM = 1.35;
+
+/** From the edge that is measured to the far side of the label. */
+export function getDimensionDepth(textSize: number): number {
+  return textSize * DEPTH_EM;
+}
+
+/** From the edge that is measured to the dimension line, on which the label is centered. */
+export function getDimensionOffset(textSize: number): number {
+  return textSize * (DEPTH_EM - 0.5);
+}
 
 /** Draws along local y = 0 from x = 0. A label that leaves no room for the line stands alone. */
 export function drawDimension(transform: Transform, dimension: Dimension): Shape[] {

@@ -1,8 +1,8 @@
 import { toAlongRail } from '../layout/slope';
-import { drawDimension } from './drawDimension';
-import { drawTape, getTapeDepth } from './drawTape';
+import { drawDimension, getDimensionOffset } from './drawDimension';
+import { drawTape, getTapeDepth, TAPE_GAP } from './drawTape';
 import type { Annotations, RailModel } from './elevationTypes';
-import { DIMENSION_DEPTH_EM, TAPE_GAP, type RailFit } from './fitRail';
+import type { RailFit } from './fitRail';
 import { createRotation, createShear } from './geometry';
 import type { Shape } from './shapes';
 
@@ -32,7 +32,7 @@ export function drawRailAnnotations(
   if (label === null) return tape;
 
   const clearedDepth = model.stair ? TAPE_GAP + getTapeDepth(numberSize) : postOverhang;
-  const dimensionOrigin = topEdge(0, clearedDepth + labelSize * (DIMENSION_DEPTH_EM - 0.5));
+  const dimensionOrigin = topEdge(0, clearedDepth + getDimensionOffset(labelSize));
   const dimension = { label, length: slopeRunMm * scale, textSize: labelSize, angleDeg };
   return [...tape, ...drawDimension(createRotation(dimensionOrigin, angleDeg), dimension)];
 }

@@ -23,6 +23,9 @@ interface Tape {
   textSize: number;
 }
 
+/** Between a rail and the pointers of its tape. */
+export const TAPE_GAP = 1.5;
+
 const POINTER_HEIGHT = 5;
 const POINTER_HALF_WIDTH = 3.2;
 const BLADE_OFFSET = POINTER_HEIGHT + 1.5;

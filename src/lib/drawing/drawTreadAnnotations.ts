@@ -1,8 +1,7 @@
 import { toAlongRail } from '../layout/slope';
-import { drawDimension } from './drawDimension';
+import { drawDimension, getDimensionOffset } from './drawDimension';
 import { drawTape } from './drawTape';
 import type { Annotations, TreadModel } from './elevationTypes';
-import { DIMENSION_DEPTH_EM } from './fitRail';
 import { TREAD_TAPE_GAP, type TreadFit } from './fitTreads';
 import { createRotation, type Point } from './geometry';
 import type { Shape } from './shapes';
@@ -29,7 +28,7 @@ export function drawTreadAnnotations(
   if (label === null) return tape;
 
   const topEdge = createRotation([fit.origin[0], fit.origin[1] - fit.railHeight], angleDeg);
-  const dimensionOrigin = topEdge(0, fit.postOverhang + labelSize * (DIMENSION_DEPTH_EM - 0.5));
+  const dimensionOrigin = topEdge(0, fit.postOverhang + getDimensionOffset(labelSize));
   const length = toAlongRail(fit.visibleTreadCount * model.treadMm, angleDeg) * fit.scale;
   const isPartial = fit.visibleTreadCount < model.treadCount;
   const dimension = {

@@ -1,5 +1,6 @@
 import { MM_PER_INCH } from '../length/units';
-import { getTapeDepth } from './drawTape';
+import { getDimensionDepth } from './drawDimension';
+import { getTapeDepth, TAPE_GAP } from './drawTape';
 import type { Canvas, RailModel } from './elevationTypes';
 import { clampValue, convertToRadians, type Point } from './geometry';
 
@@ -24,8 +25,6 @@ export interface RailFit extends RailSizes {
 }
 
 const GUARD_HEIGHT_MM = 36 * MM_PER_INCH;
-export const DIMENSION_DEPTH_EM = 1.35;
-export const TAPE_GAP = 1.5;
 
 /** Stops a short run from being enlarged until the rail looks less than this tall. */
 const MIN_APPARENT_HEIGHT_MM = 10 * MM_PER_INCH;
@@ -34,7 +33,7 @@ const MIN_APPARENT_HEIGHT_MM = 10 * MM_PER_INCH;
 function getAnnotationDepths(model: RailModel, { annotations }: Canvas) {
   if (!annotations) return { above: 0, below: 0 };
   const tape = TAPE_GAP + getTapeDepth(annotations.numberSize);
-  const dimension = annotations.label === null ? 0 : annotations.labelSize * DIMENSION_DEPTH_EM;
+  const dimension = annotations.label === null ? 0 : getDimensionDepth(annotations.labelSize);
   return model.stair ? { above: tape + dimension, below: 0 } : { above: dimension, below: tape };
 }
 

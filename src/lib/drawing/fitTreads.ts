@@ -1,6 +1,6 @@
+import { getDimensionDepth } from './drawDimension';
 import { getTapeDepth } from './drawTape';
 import type { Canvas, TreadModel } from './elevationTypes';
-import { DIMENSION_DEPTH_EM } from './fitRail';
 import { clampValue, convertToRadians, type Point } from './geometry';
 
 /** Drawn sizes, in points. */
@@ -36,7 +36,7 @@ export function fitTreads(model: TreadModel, { width, height, annotations }: Can
   const baseHeight = annotations
     ? TREAD_TAPE_GAP + getTapeDepth(annotations.numberSize) + 5
     : height * 0.08;
-  const dimensionDepth = annotations?.label ? annotations.labelSize * DIMENSION_DEPTH_EM : 0;
+  const dimensionDepth = annotations?.label ? getDimensionDepth(annotations.labelSize) : 0;
   const above =
     railHeight + postOverhang + dimensionDepth * Math.cos(convertToRadians(model.angleDeg));
   const maxClimb = height - above - baseHeight;
