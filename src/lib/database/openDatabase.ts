@@ -33,8 +33,9 @@ function createDatabase(connection: SqlConnection, environment: DatabaseEnvironm
   const getTime = () => environment.getTime();
   const query: SqlReader['query'] = (sql, parameters = []) =>
     connection.getAllAsync(sql, parameters);
-  const run: Transaction['run'] = async (sql, parameters = []) =>
-    (await connection.runAsync(sql, parameters)).changes;
+  const run: Transaction['run'] = async (sql, parameters = []) => {
+    await connection.runAsync(sql, parameters);
+  };
 
   let queueTail: Promise<unknown> = Promise.resolve();
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -15,8 +15,7 @@ export interface Transaction extends SqlReader {
   /** The timestamp of everything that the transaction writes. */
   time: number;
   createId(): string;
-  /** Resolves to the number of changed rows. */
-  run(sql: string, parameters?: SqlValue[]): Promise<number>;
+  run(sql: string, parameters?: SqlValue[]): Promise<void>;
 }
 
 /**

@@ -13,7 +13,6 @@ export const COLORS = {
   pass: '#0B6334',
   passTint: '#DFF3E6',
   fail: '#B3160C',
-  failTint: '#FDECE9',
 } as const;
 
 /** Each is darker than the failing tint, so that it stands out against it in greyscale. */
