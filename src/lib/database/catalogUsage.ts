@@ -36,7 +36,7 @@ export async function evaluateUsages(
   }));
 }
 
-/** Stores the snapshots that an edit of `reference` changed, and dates their projects. */
+/** Stores the snapshots that an edit of `reference` changed, and refreshes their projects. */
 export async function recalculateUsages(
   transaction: Transaction,
   reference: CatalogReference,

@@ -27,7 +27,7 @@ export async function countAllData(database: SqlReader): Promise<DataCounts> {
   return { ...row, hasBranding: row.hasBranding > 0 };
 }
 
-/** The database goes first, so that no record outlives its file. A retry finishes a failed call. */
+/** Deletes rows first, so that none references a missing file. A retry finishes a failed call. */
 export async function deleteAllData({ database, files, keyValueStore }: Stores): Promise<void> {
   await database.write(async (transaction) => {
     for (const table of TABLES) await transaction.run(`DELETE FROM ${table}`);

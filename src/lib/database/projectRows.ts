@@ -45,8 +45,8 @@ export async function insertProject(
 }
 
 /**
- * Follows every write to a project's sections: rebuilds the searchable labels and sets the
- * project's date, unless `updatedAt` is null.
+ * Call it after every write to a project's sections. Rebuilds `section_search_text`, and sets
+ * `updated_at` unless `updatedAt` is null.
  */
 export async function refreshProjects(
   transaction: Transaction,

@@ -32,7 +32,7 @@ export function reorderSections(
  * Resolves to the sort order after the project's last section; sort orders run from 0 without
  * gaps. Throws when the project is full or does not exist.
  */
-export async function requireSectionSlot(reader: SqlReader, projectId: string): Promise<number> {
+export async function requireNextSortOrder(reader: SqlReader, projectId: string): Promise<number> {
   const [row] = await reader.query<{ sectionCount: number }>(
     `SELECT (SELECT count(*) FROM sections WHERE project_id = projects.id) AS sectionCount
      FROM projects WHERE id = ?`,

@@ -7,7 +7,7 @@ import { readCatalog } from './catalog';
 import { StorageError } from './errors';
 import { parseInput } from './parseInput';
 import { insertProject, refreshProjects } from './projectRows';
-import { requireSectionSlot, shiftSections } from './sectionOrder';
+import { requireNextSortOrder, shiftSections } from './sectionOrder';
 import { attachSnapshot, requireSection, selectSections, toSectionRow } from './sectionRows';
 import type { Database, SqlReader, Transaction } from './types';
 import { upsertRows } from './writeRows';
@@ -58,7 +58,7 @@ export function updateSection(
 export function duplicateSection(database: Database, id: string): Promise<SavedSection> {
   return database.write(async (transaction) => {
     const original = await requireSection(transaction, id);
-    await requireSectionSlot(transaction, original.projectId);
+    await requireNextSortOrder(transaction, original.projectId);
     await shiftSections(transaction, original, 1);
     const copy = {
       ...original,
@@ -100,7 +100,7 @@ export function deleteSection(database: Database, id: string): Promise<void> {
 }
 
 async function appendSection(transaction: Transaction, projectId: string, fields: SectionFields) {
-  const sortOrder = await requireSectionSlot(transaction, projectId);
+  const sortOrder = await requireNextSortOrder(transaction, projectId);
   const id = transaction.createId();
   const section = { ...parseInput(sectionSchema, fields), id, projectId, sortOrder };
   return saveSection(transaction, section, { allowInvalid: false });
@@ -109,7 +109,7 @@ async function appendSection(transaction: Transaction, projectId: string, fields
 async function transferSection(transaction: Transaction, id: string, projectId: string) {
   const section = await requireSection(transaction, id);
   if (section.projectId === projectId) return section;
-  const sortOrder = await requireSectionSlot(transaction, projectId);
+  const sortOrder = await requireNextSortOrder(transaction, projectId);
   await removeSection(transaction, section);
   return saveSection(transaction, { ...section, projectId, sortOrder }, { allowInvalid: true });
 }

@@ -75,8 +75,8 @@ function drawBays(split: RunSplit, fit: SplitFit, options: SplitElevationOptions
   const frame = [...createFill('frame', rails), ...createFill('baluster', posts)];
 
   const label = formatTapeLength(split.insideRunMm, format);
-  const hasRoom = estimateLabelWidth(label, LABEL_SIZE) < pitch - 2 * postWidth;
-  if (!hasDimensions || !hasRoom) return frame;
+  const isLabelWithinBay = estimateLabelWidth(label, LABEL_SIZE) < pitch - 2 * postWidth;
+  if (!hasDimensions || !isLabelWithinBay) return frame;
   const labels = centers.slice(1).map((center) => {
     const bayCenter = createRotation(transform(center - pitch / 2, railHeight / 2), angleDeg);
     const baseline = bayCenter(0, (-LABEL_SIZE * DIGIT_HEIGHT_EM) / 2);

@@ -29,7 +29,7 @@ const INCH_TICKS: TapeScale['ticks'] = [
 const MILLIMETRE_TICKS: TapeScale['ticks'] = [[10, 0.52], [5, 0.38], [1, 0.24], [0.5, 0.12]];
 
 const POINTER_HEIGHT_RATIO = 0.16;
-const POINTER_REACH_RATIO = 0.56;
+const NEEDLE_LENGTH_RATIO = 0.56;
 const OUTLINE_WIDTH = 1.5;
 
 function selectScale(units: Units, stepMm: number): TapeScale {
@@ -64,9 +64,9 @@ export function buildTapeCloseUp(markMm: number, options: CloseUpOptions): Drawi
     const lengthRatio = ticks.find(([interval]) => value % interval === 0)?.[1] ?? 0;
     tickPaths.push(traceLine([x, top], [x, getY(lengthRatio)]));
     // A number cut off by the edge would read as another number.
-    const isWhole =
+    const isUnclipped =
       Math.abs(x - centerX) + estimateLabelWidth(`${value}`, numberSize) / 2 + 4 < centerX;
-    if (value % numbered === 0 && isWhole) {
+    if (value % numbered === 0 && isUnclipped) {
       numbers.push(createLabel(`${value}`, [x, getY(0.9)], { size: numberSize, paint: 'tapeInk' }));
     }
   }
@@ -77,7 +77,7 @@ export function buildTapeCloseUp(markMm: number, options: CloseUpOptions): Drawi
   const pointerHalfWidth = top * 0.72;
   const needle = traceRectangle(
     [centerX - 1.75, top / 2],
-    [centerX + 1.75, getY(POINTER_REACH_RATIO)],
+    [centerX + 1.75, getY(NEEDLE_LENGTH_RATIO)],
   );
   const pointer = [
     tracePolygon([

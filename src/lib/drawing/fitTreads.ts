@@ -39,10 +39,10 @@ export function fitTreads(model: TreadModel, { width, height, annotations }: Can
   const dimensionDepth = annotations?.label ? getDimensionDepth(annotations.labelSize) : 0;
   const above =
     railHeight + postOverhang + dimensionDepth * Math.cos(convertToRadians(model.angleDeg));
-  const maxClimb = height - above - baseHeight;
+  const maxRise = height - above - baseHeight;
 
   const getTreadWidth = (treadCount: number) =>
-    Math.min(width / (treadCount + END_TREAD_COUNT), maxClimb / ((treadCount + 0.25) * gradient));
+    Math.min(width / (treadCount + END_TREAD_COUNT), maxRise / ((treadCount + 0.25) * gradient));
   const minTreadWidth = annotations ? MIN_TREAD_WIDTH.annotated : MIN_TREAD_WIDTH.plain;
   let visibleTreadCount = model.treadCount;
   while (

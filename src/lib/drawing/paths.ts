@@ -32,16 +32,16 @@ export function tracePolygon(points: Point[]): string {
 
 export function traceBox(transform: Transform, box: Box, cornerRadius = 0): string {
   const { left, right, bottom, top } = box;
-  const format = (x: number, y: number) => formatPoint(transform(x, y));
+  const formatAt = (x: number, y: number) => formatPoint(transform(x, y));
   const radius = Math.min(cornerRadius, (right - left) / 2, (top - bottom) / 2);
   if (radius <= 0) {
-    return `M${format(left, top)}L${format(right, top)}L${format(right, bottom)}L${format(left, bottom)}Z`;
+    return `M${formatAt(left, top)}L${formatAt(right, top)}L${formatAt(right, bottom)}L${formatAt(left, bottom)}Z`;
   }
   return (
-    `M${format(left, top - radius)}Q${format(left, top)} ${format(left + radius, top)}` +
-    `L${format(right - radius, top)}Q${format(right, top)} ${format(right, top - radius)}` +
-    `L${format(right, bottom + radius)}Q${format(right, bottom)} ${format(right - radius, bottom)}` +
-    `L${format(left + radius, bottom)}Q${format(left, bottom)} ${format(left, bottom + radius)}Z`
+    `M${formatAt(left, top - radius)}Q${formatAt(left, top)} ${formatAt(left + radius, top)}` +
+    `L${formatAt(right - radius, top)}Q${formatAt(right, top)} ${formatAt(right, top - radius)}` +
+    `L${formatAt(right, bottom + radius)}Q${formatAt(right, bottom)} ${formatAt(right - radius, bottom)}` +
+    `L${formatAt(left + radius, bottom)}Q${formatAt(left, bottom)} ${formatAt(left, bottom + radius)}Z`
   );
 }
 

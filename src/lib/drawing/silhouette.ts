@@ -4,8 +4,8 @@ import { tracePolygon } from './paths';
 
 export type BalusterShape = Pick<BalusterStyle, 'profile' | 'widthMm' | 'narrowestWidthMm'>;
 
-/** `height` runs from 0 (foot) to 1 (top), and `fullness` from 0 (narrowest) to 1 (widest). */
-type Stop = readonly [height: number, fullness: number];
+/** `height` runs from 0 (foot) to 1 (top), and `widthFactor` from 0 (narrowest) to 1 (widest). */
+type Stop = readonly [height: number, widthFactor: number];
 
 // prettier-ignore
 const STRAIGHT: Stop[] = [[0, 1], [1, 1]];
@@ -32,9 +32,9 @@ export function traceSilhouette(
   getPoint: (offset: number, height: number) => Point,
 ): string {
   const narrowestRatio = shape.narrowestWidthMm / shape.widthMm;
-  const edge = selectStops(shape, width).map(([height, fullness]) => ({
+  const edge = selectStops(shape, width).map(([height, widthFactor]) => ({
     height,
-    offset: (width / 2) * (narrowestRatio + (1 - narrowestRatio) * fullness),
+    offset: (width / 2) * (narrowestRatio + (1 - narrowestRatio) * widthFactor),
   }));
   const leftEdge = edge.map(({ offset, height }) => getPoint(-offset, height));
   const rightEdge = edge.map(({ offset, height }) => getPoint(offset, height)).reverse();

@@ -13,7 +13,7 @@ const FOOTER_GAP = 10;
 const FOOTER_PADDING = 7;
 const MARGIN_BOTTOM = 6;
 /** Left unused at the bottom of the paper, so that a renderer's rounding never adds a page. */
-const SLACK = 24;
+const PAGE_HEIGHT_TOLERANCE = 24;
 
 export function getContentWidth({ widthPt }: PageSize): number {
   return widthPt - 2 * MARGIN_X;
@@ -27,14 +27,14 @@ export function getPageCss({ widthPt, heightPt }: PageSize): string {
 @media screen{
 html{background:#8A8D92}
 body{max-width:860px;margin:0 auto;padding:12px 12px 0}
-.page{margin-bottom:12px;padding-bottom:${((SLACK / widthPt) * 100).toFixed(2)}%;background:${COLORS.paper};box-shadow:0 1px 4px #0005}
+.page{margin-bottom:12px;padding-bottom:${((PAGE_HEIGHT_TOLERANCE / widthPt) * 100).toFixed(2)}%;background:${COLORS.paper};box-shadow:0 1px 4px #0005}
 }`;
 }
 
 /** Returns the HTML of each page. */
 export function renderPages(chapters: Chapter[], header: Fragment, pageSize: PageSize): string[] {
   const width = getContentWidth(pageSize);
-  const height = pageSize.heightPt - SLACK;
+  const height = pageSize.heightPt - PAGE_HEIGHT_TOLERANCE;
   const disclaimer = renderLine(DISCLAIMER, 0, 0, fitTextStyle(DISCLAIMER, TEXT.label, width));
   const lineHeight = getLineHeight(TEXT.label);
   const footerY = height - MARGIN_BOTTOM - 2 * lineHeight;

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../splitIntoChunks';
 import type { Block } from '../paginate';
 import { renderAt, renderPanel } from '../svg/elements';
 import { COLORS } from '../svg/printColors';
@@ -5,7 +6,6 @@ import { renderStatusIcon } from '../svg/renderBadge';
 import { layoutLines, layoutText, stackFragments, TEXT } from '../svg/text';
 import { wrapText } from '../svg/wrapText';
 import { createBlock } from './textBlocks';
-import { splitIntoChunks } from '../../splitIntoChunks';
 
 interface Callout {
   tone: 'fail' | 'warning';

@@ -1,10 +1,10 @@
 import type { MarkDescription } from '../../messages/types';
+import { splitIntoChunks } from '../../splitIntoChunks';
 import type { Block } from '../paginate';
 import { renderElement, renderPanel, renderRule } from '../svg/elements';
 import { COLORS } from '../svg/printColors';
 import { fitTextStyle, renderLine, TEXT, type Fragment } from '../svg/text';
 import { createBlock } from './textBlocks';
-import { splitIntoChunks } from '../../splitIntoChunks';
 
 const MAX_ROW_COUNT = 8;
 const NUMBER_X = 8;

@@ -26,14 +26,14 @@ function layoutColumns(columns: Fragment[], columnWidth: number): Fragment {
 export function layoutFigures(
   figures: LabeledValue[],
   width: number,
-  ground: 'paper' | 'ink',
+  background: 'paper' | 'ink',
 ): Fragment {
   const columnWidth = width / Math.max(figures.length, 4);
   const textWidth = columnWidth - COLUMN_GAP;
-  const labelColor = ground === 'ink' ? COLORS.mutedOnInk : COLORS.muted;
+  const labelColor = background === 'ink' ? COLORS.mutedOnInk : COLORS.muted;
   const columns = figures.map(({ label, value }, index) => {
     const colorOnInk = index === 0 ? COLORS.accent : COLORS.paper;
-    const color = ground === 'ink' ? colorOnInk : COLORS.ink;
+    const color = background === 'ink' ? colorOnInk : COLORS.ink;
     const style = fitTextStyle(value, { ...FIGURE_STYLE, color }, textWidth);
     const valueTop = (FIGURE_STYLE.size - style.size) * 0.95;
     return stackFragments([

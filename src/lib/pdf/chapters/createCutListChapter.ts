@@ -1,7 +1,7 @@
 import { calculateCutList } from '../../materials/calculateCutList';
 import { describeCutListRow } from '../../messages/describeCutListRow';
-import { createTable, type Column, type Row } from '../blocks/createTable';
 import { splitIntoChunks } from '../../splitIntoChunks';
+import { createTable, type Column, type Row } from '../blocks/createTable';
 import type { PacketSection } from '../packetSections';
 import type { Chapter } from '../paginate';
 import { COLORS } from '../svg/printColors';

@@ -17,7 +17,7 @@ function listNotices(tone: Notice['tone'], ...texts: (string | null)[]): Notice[
   return texts.flatMap((text) => (text === null ? [] : [{ tone, text }]));
 }
 
-function createVerdict(result: ResultDescription, width: number): Block[] {
+function createStatusBlocks(result: ResultDescription, width: number): Block[] {
   if (result.status === 'fail') {
     return createCallout({ tone: 'fail', title: result.reason, text: result.citation }, width);
   }
@@ -44,7 +44,7 @@ function createMarks(marks: MarksDescription, width: number): Block[] {
   ];
 }
 
-/** The body of a valid section's page, from its verdict to its inputs. */
+/** The body of a valid section's page, from its status to its inputs. */
 export function createResultBlocks(
   section: SectionFields,
   layout: EvaluatedLayout,
@@ -60,7 +60,7 @@ export function createResultBlocks(
   const tightNotice = result.unmarkableNotice === null ? result.tightNotice : null;
 
   return [
-    ...createVerdict(result, width),
+    ...createStatusBlocks(result, width),
     createBlock(drawing, { spaceBefore: 12 }),
     createBlock(layoutFigures(figures, width, 'paper'), { spaceBefore: 12 }),
     ...createValueGrid(result.details, width),

@@ -60,10 +60,10 @@ function createAlerts(entries: PacketSection[], width: number): Block[] {
 /** A small job that passes has room on this page for a drawing of its first section. */
 function createCoverDrawing(entries: PacketSection[], { width, format }: ChapterContext): Block[] {
   const evaluation = entries[0]?.evaluation;
-  const hasRoom =
+  const isIllustrated =
     entries.length <= MAX_ILLUSTRATED_SECTION_COUNT &&
     entries.every(({ status }) => status === 'pass');
-  if (!hasRoom || !evaluation?.ok) return [];
+  if (!isIllustrated || !evaluation?.ok) return [];
   const options = {
     width,
     format,
@@ -99,7 +99,7 @@ export function createSummaryChapter(summary: Summary, context: ChapterContext):
       width,
     ),
   ]);
-  const facts = [
+  const projectDetails = [
     { label: 'Client', value: project.clientName },
     { label: 'Site', value: project.siteAddress.replace(/,? *(\r?\n)+/g, ', ') },
     { label: 'Date', value: dateText },
@@ -110,7 +110,9 @@ export function createSummaryChapter(summary: Summary, context: ChapterContext):
     continuationTitle: createContinuationTitle('Summary', width),
     blocks: [
       createBlock(title),
-      createBlock(stackFragments(layoutValueRows(facts, { width, columnCount: 4, size: 11 }))),
+      createBlock(
+        stackFragments(layoutValueRows(projectDetails, { width, columnCount: 4, size: 11 })),
+      ),
       ...createCoverDrawing(entries, context),
       ...createAlerts(entries, width),
       createTotalsCard(listTotals(summary), width),
