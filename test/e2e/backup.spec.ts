@@ -8,7 +8,7 @@ function parseContents(backupText: string) {
   return contents;
 }
 
-test('a backup brings everything back after Delete all data', async ({ app }) => {
+test('a backup restores all data after Delete all data', async ({ app }) => {
   await restoreBackupText(app, createSampleBackup(3, 6));
   await openBackupScreen(app);
   const backupText = await readSharedFile(app, 'Back up now');

@@ -8,7 +8,7 @@ const INDENTED_TEXT = JSON.stringify(JSON.parse(TEXT), null, 2);
 const IN_PROJECT = 'This backup has a problem in project “Back deck”';
 const IN_SECTION = `${IN_PROJECT}, section “Front”.`;
 
-function getRefusal(text: string) {
+function readErrorMessage(text: string) {
   const file = { sizeBytes: text.length, readText: async () => text };
   return readBackupFile(file).catch(describeBackupError);
 }
@@ -37,30 +37,32 @@ test('refuses a file over 100 MB without reading it', async () => {
   expect(file.readText).not.toHaveBeenCalled();
 });
 
-test('says when the file cannot be read', async () => {
+test('reports a file that cannot be read', async () => {
   const file = { sizeBytes: 1, readText: () => Promise.reject(new Error('No such file')) };
   expect(await readBackupFile(file).catch(describeBackupError)).toContain('could not be read');
 });
 
-test('says that a file is cut short, wherever the cut falls after the header', async () => {
+test('reports a file that is truncated at any offset after the header', async () => {
   for (let length = TEXT.indexOf(','); length < TEXT.length; length += 13) {
-    expect(await getRefusal(TEXT.slice(0, length))).toContain('cut short');
+    expect(await readErrorMessage(TEXT.slice(0, length))).toContain('cut short');
   }
 });
 
-test('says that a file is empty', async () => {
-  expect(await getRefusal('\n')).toContain('is empty');
+test('reports an empty file', async () => {
+  expect(await readErrorMessage('\n')).toContain('is empty');
 });
 
 test.each(['%PDF-1.7', 'null', '[]', '{"version":1}'])(
-  'says that %s is no backup',
+  'reports that %s is not a backup',
   async (text) => {
-    expect(await getRefusal(text)).toContain('not an Evenrail backup');
+    expect(await readErrorMessage(text)).toContain('not an Evenrail backup');
   },
 );
 
 test('names a newer version before checking its contents', async () => {
-  expect(await getRefusal('{"format":"evenrail-backup","version":2}')).toContain('newer version');
+  expect(await readErrorMessage('{"format":"evenrail-backup","version":2}')).toContain(
+    'newer version',
+  );
 });
 
 test.each([
@@ -92,7 +94,7 @@ test.each([
   ['branding.logoPngBase64', btoa('<svg/>'), 'in the branding. The logo is not a readable PNG'],
   ['branding.logoPngBase64', 'iVBORw0KGgo"><b>', 'in the branding. The logo is not a readable PNG'],
 ])('refuses %s = %j', async (path, value, expectedMessage) => {
-  expect(await getRefusal(replaceValue(path, value))).toContain(expectedMessage);
+  expect(await readErrorMessage(replaceValue(path, value))).toContain(expectedMessage);
 });
 
 describe('repeated records', () => {
@@ -100,16 +102,16 @@ describe('repeated records', () => {
 
   test('refuses two projects with one id', async () => {
     const text = replaceValue('projects.1.id', project.id);
-    expect(await getRefusal(text)).toContain('project “Loft”. It is listed twice.');
+    expect(await readErrorMessage(text)).toContain('project “Loft”. It is listed twice.');
   });
 
   test('refuses one section id in two projects', async () => {
     const text = replaceValue('projects.1.sections.0.id', project.sections[0].id);
-    expect(await getRefusal(text)).toContain('section “Open stair”. It is listed twice.');
+    expect(await readErrorMessage(text)).toContain('section “Open stair”. It is listed twice.');
   });
 
   test('refuses more than 500 sections in a project', async () => {
     const text = replaceValue('projects.0.sections', Array(501).fill(project.sections[0]));
-    expect(await getRefusal(text)).toContain('up to 500 sections');
+    expect(await readErrorMessage(text)).toContain('up to 500 sections');
   });
 });

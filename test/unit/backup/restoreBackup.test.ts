@@ -20,13 +20,13 @@ import {
   seedJobBook,
 } from '../../support/jobBuilders';
 
-async function createPhone() {
+async function createSource() {
   const stores = await createTestStores();
   const records = await seedJobBook(stores);
   return { ...stores, ...records, backup: await createBackup(stores) };
 }
 
-type Phone = Awaited<ReturnType<typeof createPhone>>;
+type Source = Awaited<ReturnType<typeof createSource>>;
 
 const EDITS = {
   widenStyle: ({ database, style }) => updateStyle(database, style.id, buildStyle({ widthMm: 60 })),
@@ -40,20 +40,19 @@ const EDITS = {
   deleteSection: ({ database, stair }) => deleteSection(database, stair.id),
   moveSection: ({ database, section, archivedProject }) =>
     moveSection(database, section.id, archivedProject.id),
-} satisfies Record<string, (phone: Phone) => Promise<unknown>>;
+} satisfies Record<string, (source: Source) => Promise<unknown>>;
 
-let phone: Phone;
-beforeEach(async () => (phone = await createPhone()));
+let source: Source;
+beforeEach(async () => (source = await createSource()));
 
 async function listActiveProjects() {
-  return (await listProjects(phone.database, { sort: 'name' })).projects;
+  return (await listProjects(source.database, { sort: 'name' })).projects;
 }
 
 describe('preview', () => {
-  test('says what the file holds and adds, and writes nothing', async () => {
-    const empty = await createTestStores();
-    expect(await previewRestore(empty, phone.backup)).toEqual({
-      createdAt: phone.backup.createdAt,
+  test('counts the records in the file and the additions', async () => {
+    expect(await previewRestore(await createTestStores(), source.backup)).toEqual({
+      createdAt: source.backup.createdAt,
       projects: { totalCount: 2, addedCount: 2, copiedCount: 0, unchangedCount: 0 },
       styles: { totalCount: 1, addedCount: 1, copiedCount: 0, unchangedCount: 0 },
       rules: { totalCount: 1, addedCount: 1, copiedCount: 0, unchangedCount: 0 },
@@ -63,19 +62,24 @@ describe('preview', () => {
       settings: 'restored',
       hasChanges: true,
     });
-    expect(Object.values(await dumpTables(empty.database)).flat()).toEqual([]);
   });
 
-  test('finds nothing to change on the phone that made the backup', async () => {
-    const summary = await previewRestore(phone, phone.backup);
+  test('writes nothing', async () => {
+    const target = await createTestStores();
+    await previewRestore(target, source.backup);
+    expect(Object.values(await dumpTables(target.database)).flat()).toEqual([]);
+  });
+
+  test('finds nothing to change in the stores that made the backup', async () => {
+    const summary = await previewRestore(source, source.backup);
     expect(summary).toMatchObject({ hasChanges: false, branding: 'kept', settings: 'kept' });
   });
 });
 
 describe('records that differ', () => {
-  test('a project comes in as a marked copy with its sections', async () => {
-    await EDITS.deleteSection(phone);
-    await restoreBackup(phone, phone.backup);
+  test('a project is added as a renamed copy with its sections', async () => {
+    await EDITS.deleteSection(source);
+    await restoreBackup(source, source.backup);
     expect(await listActiveProjects()).toMatchObject([
       { name: 'Back deck', sectionCount: 1 },
       { name: 'Back deck (restored)', sectionCount: 2 },
@@ -83,24 +87,24 @@ describe('records that differ', () => {
   });
 
   test('the copy of an 80-character name is recognized again', async () => {
-    await updateProject(phone.database, phone.project.id, buildProject({ name: 'x'.repeat(80) }));
-    const backup = await createBackup(phone);
-    await EDITS.deleteSection(phone);
-    await restoreBackup(phone, backup);
-    await restoreBackup(phone, backup);
+    await updateProject(source.database, source.project.id, buildProject({ name: 'x'.repeat(80) }));
+    const backup = await createBackup(source);
+    await EDITS.deleteSection(source);
+    await restoreBackup(source, backup);
+    await restoreBackup(source, backup);
     expect((await listActiveProjects()).map(({ name }) => name.length)).toEqual([80, 80]);
   });
 
   test('incoming sections point at the copies of a style and a rule', async () => {
-    await EDITS.widenStyle(phone);
-    await EDITS.tightenRule(phone);
-    await restoreBackup(phone, phone.backup);
+    await EDITS.widenStyle(source);
+    await EDITS.tightenRule(source);
+    await restoreBackup(source, source.backup);
 
-    const { styles, rules } = await readCatalog(phone.database);
+    const { styles, rules } = await readCatalog(source.database);
     expect(styles[1]).toMatchObject({ name: 'Shop cedar (restored)', widthMm: 38.1 });
     expect(rules[1]).toMatchObject({ name: 'County rule (restored)', maxOpeningMm: 101.6 });
     const [, copy] = await listActiveProjects();
-    const [section] = await listSections(phone.database, copy.id);
+    const [section] = await listSections(source.database, copy.id);
     expect(section).toMatchObject({
       baluster: { styleId: styles[1].id },
       codeRuleId: rules[1].id,
@@ -109,35 +113,35 @@ describe('records that differ', () => {
   });
 
   test('a renamed style does not copy the projects that use it', async () => {
-    await EDITS.renameStyle(phone);
-    expect(await restoreBackup(phone, phone.backup)).toMatchObject({
+    await EDITS.renameStyle(source);
+    expect(await restoreBackup(source, source.backup)).toMatchObject({
       styles: { copiedCount: 1 },
       projects: { copiedCount: 0 },
     });
   });
 
   test('a project that was only archived is not copied', async () => {
-    await EDITS.archiveProject(phone);
-    expect((await restoreBackup(phone, phone.backup)).hasChanges).toBe(false);
+    await EDITS.archiveProject(source);
+    expect((await restoreBackup(source, source.backup)).hasChanges).toBe(false);
   });
 
-  test('a deleted project comes back whole after its section moved elsewhere', async () => {
-    await EDITS.moveSection(phone);
-    await EDITS.deleteProject(phone);
-    await restoreBackup(phone, phone.backup);
-    const restored = await listSections(phone.database, phone.project.id);
-    const other = await listSections(phone.database, phone.archivedProject.id);
+  test('a deleted project is restored with a section that was moved to another project', async () => {
+    await EDITS.moveSection(source);
+    await EDITS.deleteProject(source);
+    await restoreBackup(source, source.backup);
+    const restored = await listSections(source.database, source.project.id);
+    const other = await listSections(source.database, source.archivedProject.id);
     expect(restored).toMatchObject([{ label: 'Front' }, { label: 'Stair' }]);
-    expect(other).toMatchObject([{ label: 'Open stair' }, { id: phone.section.id }]);
+    expect(other).toMatchObject([{ label: 'Open stair' }, { id: source.section.id }]);
   });
 });
 
 describe('after any edits and restores', () => {
   const editNames = fc.array(fc.constantFrom(...(Object.keys(EDITS) as (keyof typeof EDITS)[])));
 
-  function assertAfterEdits(assertion: (editedPhone: Phone) => Promise<void>) {
+  function assertAfterEdits(assertion: (edited: Source) => Promise<void>) {
     const property = fc.asyncProperty(editNames, editNames, async (firstNames, secondNames) => {
-      const edited = await createPhone();
+      const edited = await createSource();
       // An edit is refused when an earlier one deleted its record.
       for (const name of firstNames) await EDITS[name](edited).catch(() => undefined);
       if (secondNames.length > 0) await restoreBackup(edited, edited.backup);
@@ -171,7 +175,7 @@ describe('branding and settings', () => {
   test('only unset branding is taken', async () => {
     const target = await createTestStores();
     await updateBranding(target.database, { companyName: 'Own', licenseLine: '', contactLine: '' });
-    await restoreBackup(target, phone.backup);
+    await restoreBackup(target, source.backup);
     const branding = await readBranding(target.database);
     expect(branding).toMatchObject({ companyName: 'Own', contactLine: '555-0100' });
   });
@@ -180,32 +184,32 @@ describe('branding and settings', () => {
     const target = await createTestStores();
     await updateSettings(target.database, { units: 'imperial' });
     await writeWorksiteDefault(target.keyValueStore, false);
-    await restoreBackup(target, phone.backup);
+    await restoreBackup(target, source.backup);
     const settings = await readStoredSettings(target.database);
     expect(settings).toMatchObject({ units: 'imperial', precision: 8 });
     expect(await readWorksiteDefault(target.keyValueStore)).toBe(false);
   });
 
   test('a restored default rule points at the copy of a rule that differs', async () => {
-    await EDITS.tightenRule(phone);
-    await phone.connection.execAsync('DELETE FROM settings');
-    await restoreBackup(phone, phone.backup);
-    const { rules } = await readCatalog(phone.database);
-    expect((await readStoredSettings(phone.database)).defaultCodeRuleId).toBe(rules[1].id);
+    await EDITS.tightenRule(source);
+    await source.connection.execAsync('DELETE FROM settings');
+    await restoreBackup(source, source.backup);
+    const { rules } = await readCatalog(source.database);
+    expect((await readStoredSettings(source.database)).defaultCodeRuleId).toBe(rules[1].id);
   });
 });
 
 test('progress rises from 0 to 1', async () => {
   const onProgress = jest.fn();
-  await restoreBackup(await createTestStores(), phone.backup, onProgress);
+  await restoreBackup(await createTestStores(), source.backup, onProgress);
   expect(onProgress.mock.calls.flat()).toEqual([0, 0.5, 1]);
 });
 
 test('a full database restores nothing', async () => {
-  phone.backup.projects[1].sections[0].notes = 'x'.repeat(4000);
+  source.backup.projects[1].sections[0].notes = 'x'.repeat(4000);
   const target = await createTestStores();
   await target.connection.execAsync('PRAGMA max_page_count = 1');
-  const message = await restoreBackup(target, phone.backup).catch(describeBackupError);
+  const message = await restoreBackup(target, source.backup).catch(describeBackupError);
   expect(message).toBe('Could not save — free up space');
   expect(Object.values(await dumpTables(target.database)).flat()).toEqual([]);
 });

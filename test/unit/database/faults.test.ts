@@ -128,33 +128,27 @@ function maskIds(value: unknown) {
   return JSON.stringify(value).replace(/id-\d+/g, 'id');
 }
 
-test.each(Object.keys(OPERATIONS))(
-  '%s is wholly before or wholly after, whichever call fails',
-  async (name) => {
-    const reference = await runWithFault(name, Infinity);
-    expect(reference.errorMessage).toBeNull();
-    expect(reference.after.tables).not.toEqual(reference.before.tables);
+test.each(Object.keys(OPERATIONS))('%s is atomic, whichever call fails', async (name) => {
+  const reference = await runWithFault(name, Infinity);
+  expect(reference.errorMessage).toBeNull();
+  expect(reference.after.tables).not.toEqual(reference.before.tables);
 
-    for (let callIndex = 0; ; callIndex += 1) {
-      const { context, before, after, errorMessage, hasFired } = await runWithFault(
-        name,
-        callIndex,
-      );
-      if (!hasFired) {
-        // BEGIN, a write and COMMIT at the least.
-        expect(callIndex).toBeGreaterThanOrEqual(3);
-        break;
-      }
-      await expectReferencedFilesToExist(context);
-      const isCommitted = maskIds(after.tables) === maskIds(reference.after.tables);
-      if (!isCommitted) {
-        expect(after).toEqual(before);
-        expect(errorMessage).toBe(INJECTED_FAULT_MESSAGE);
-      }
-      await context.database.close();
+  for (let callIndex = 0; ; callIndex += 1) {
+    const { context, before, after, errorMessage, hasFired } = await runWithFault(name, callIndex);
+    if (!hasFired) {
+      // BEGIN, a write and COMMIT at the least.
+      expect(callIndex).toBeGreaterThanOrEqual(3);
+      break;
     }
-  },
-);
+    await expectReferencedFilesToExist(context);
+    const isCommitted = maskIds(after.tables) === maskIds(reference.after.tables);
+    if (!isCommitted) {
+      expect(after).toEqual(before);
+      expect(errorMessage).toBe(INJECTED_FAULT_MESSAGE);
+    }
+    await context.database.close();
+  }
+});
 
 test('a retry finishes a delete that failed after its commit', async () => {
   const context = await createContext();

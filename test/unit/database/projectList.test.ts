@@ -75,15 +75,24 @@ describe('search', () => {
     expect(await listNames({ searchText: 'deck '.repeat(2000) })).toEqual(['Back deck']);
   });
 
-  test('follows a label through a rename, a move and a delete', async () => {
+  test('matches only the current label of a renamed section', async () => {
+    const { sections } = await seedProject(database, {}, [{ label: 'Landing' }]);
+    await updateSection(database, sections[0].id, buildSection({ label: 'Gate' }));
+    expect(await listNames({ searchText: 'gate' })).toEqual(['Back deck']);
+    expect(await listNames({ searchText: 'landing' })).toEqual([]);
+  });
+
+  test('matches a moved section only in its current project', async () => {
     const { sections } = await seedProject(database, {}, [{ label: 'Landing' }]);
     const { project: porch } = await seedProject(database, { name: 'Porch' });
-    await updateSection(database, sections[0].id, buildSection({ label: 'Gate' }));
-    expect(await listNames({ searchText: 'landing' })).toEqual([]);
     await moveSection(database, sections[0].id, porch.id);
-    expect(await listNames({ searchText: 'gate' })).toEqual(['Porch']);
+    expect(await listNames({ searchText: 'landing' })).toEqual(['Porch']);
+  });
+
+  test('does not match a deleted section', async () => {
+    const { sections } = await seedProject(database, {}, [{ label: 'Landing' }]);
     await deleteSection(database, sections[0].id);
-    expect(await listNames({ searchText: 'gate' })).toEqual([]);
+    expect(await listNames({ searchText: 'landing' })).toEqual([]);
   });
 });
 

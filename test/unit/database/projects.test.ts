@@ -40,12 +40,17 @@ describe('projects', () => {
     expect(message).toBe(expectedMessage);
   });
 
-  test('an update keeps the sections and sets the date', async () => {
-    const { project, sections } = await seedProject(database, {}, [{}]);
+  test('an update sets updatedAt and keeps createdAt', async () => {
+    const { project } = await seedProject(database);
     await updateProject(database, project.id, buildProject({ name: 'Porch' }));
     const updated = await readProject(database, project.id);
     expect(updated).toMatchObject({ name: 'Porch', createdAt: project.createdAt });
     expect(updated?.updatedAt).toBeGreaterThan(project.updatedAt);
+  });
+
+  test('an update keeps the sections', async () => {
+    const { project, sections } = await seedProject(database, {}, [{}]);
+    await updateProject(database, project.id, buildProject({ name: 'Porch' }));
     expect(await listSections(database, project.id)).toEqual(sections);
   });
 
@@ -63,11 +68,16 @@ describe('projects', () => {
     expect(await readProject(database, project.id)).toEqual(project);
   });
 
-  test('a duplicate is active and has its own sections in order', async () => {
-    const { project, sections } = await seedProject(database, {}, [{ label: 'B' }, { label: 'A' }]);
+  test('the duplicate of an archived project is active', async () => {
+    const { project } = await seedProject(database);
     await archiveProject(database, project.id);
     const copy = await duplicateProject(database, project.id);
     expect(copy).toMatchObject({ name: 'Back deck (copy)', archivedAt: null });
+  });
+
+  test('a duplicate has its own sections in order', async () => {
+    const { project, sections } = await seedProject(database, {}, [{ label: 'B' }, { label: 'A' }]);
+    const copy = await duplicateProject(database, project.id);
     expect(await listSections(database, copy.id)).toMatchObject([{ label: 'B' }, { label: 'A' }]);
     expect(await listSections(database, project.id)).toEqual(sections);
   });

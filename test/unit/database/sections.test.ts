@@ -164,7 +164,7 @@ test.each([
   expect((await readProject(database, projectId))?.updatedAt).toBeGreaterThan(timeBefore);
 });
 
-test('a project with 500 sections takes no more, by any route', async () => {
+test('a project with 500 sections refuses a created, duplicated or moved one', async () => {
   const full = await seedProject(database, {}, Array(500).fill({}));
   const fullId = full.project.id;
   await expect(createSection(database, fullId, buildSection())).rejects.toThrow('sectionLimit');
