@@ -15,7 +15,10 @@ export interface KeypadFieldProps extends KeypadFieldOptions {
   label: string;
   /** The implied unit, shown after the text. */
   suffix?: string;
+  /** What the empty field means, such as "None". */
   placeholder?: string;
+  /** Replaces the placeholder while the field is not active. */
+  prompt?: string;
   hint?: string;
   error?: string;
   /** True while the text is the start of a valid entry; its error waits until the field is left. */
@@ -33,6 +36,7 @@ export const KeypadField = memoizeControl(function KeypadField({
   label,
   suffix = '',
   placeholder = '',
+  prompt = placeholder,
   hint,
   error,
   isPartial = false,
@@ -85,7 +89,7 @@ export const KeypadField = memoizeControl(function KeypadField({
         {isActive && (text === '' || !isSelected) && <View style={styles.caret} />}
         {text === '' && (
           <Text color="placeholder" style={styles.text}>
-            {placeholder}
+            {isActive ? placeholder : prompt}
           </Text>
         )}
       </View>

@@ -15,7 +15,7 @@ export function RunFields({ editor }: { editor: LayoutEditor }) {
       <FieldRow>
         <LengthField
           label="Run length"
-          placeholder="Tap to enter"
+          prompt="Tap to enter"
           {...getLengthFieldProps(editor, 'runLength')}
         />
         <LengthField label="Post width" {...getLengthFieldProps(editor, 'postWidth')} />

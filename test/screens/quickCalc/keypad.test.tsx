@@ -35,6 +35,16 @@ test('a tap on the empty card opens the keypad on the run', async () => {
   expect(screen.getByLabelText('Run length')).toHaveDisplayValue('7');
 });
 
+test('an empty field stops asking for a tap once it is active', async () => {
+  const queryPrompt = () => screen.queryByText('Tap to enter', { includeHiddenElements: true });
+  await renderApp();
+  expect(queryPrompt()).not.toBeNull();
+
+  await focusField('Run length');
+
+  expect(queryPrompt()).toBeNull();
+});
+
 test('typing replaces the text of a filled field', async () => {
   await renderApp();
   await focusField('Post width');
