@@ -66,5 +66,5 @@ const useStyles = createStylesHook(({ colors, outlineWidth }) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  summary: { flex: 1 },
+  summary: { flex: 1, paddingVertical: 2 },
 }));

@@ -27,6 +27,7 @@ export function SlopeFields({ value, errors, nextName, onChange }: SlopeFieldsPr
         name="rise"
         nextName="tread"
         label="Rise"
+        hint="Of one step"
         value={value.rise}
         error={errors.rise}
         onChange={(rise) => onChange({ rise, angle: null })}

@@ -10,7 +10,7 @@ export function TreadFields({ editor }: { editor: LayoutEditor }) {
   return (
     <>
       <FieldRow>
-        <LengthField label="Rise" {...getLengthFieldProps(editor, 'rise')} />
+        <LengthField label="Rise" hint="Of one step" {...getLengthFieldProps(editor, 'rise')} />
         <LengthField
           label="Tread"
           hint="Nosing to nosing"
