@@ -1,7 +1,7 @@
 import type { Material, Profile } from '../catalog/types';
 import type { StyleFields } from '../jobs/types';
 import type { BalusterSize } from '../layout/inputs';
-import { formatExactLength } from '../length/formatLength';
+import { formatExactLength, formatTapeLength } from '../length/formatLength';
 import { isBelow } from '../length/tolerance';
 import type { Units } from '../length/units';
 import type { LabeledValue } from './types';
@@ -37,7 +37,8 @@ export function describeStyle(style: StyleFields, units: Units): string {
   const size = hasDepth ? `${width} × ${formatExactLength(style.depthMm, units)}` : width;
   // Two metric sizes share one unit, which shortens a list row.
   const shortSize = size.replace(' mm ', ' ');
-  return `${PROFILE_LABELS[style.profile]} · ${shortSize} · ${formatExactLength(style.defaultLengthMm, units)} long`;
+  const length = formatTapeLength(style.defaultLengthMm, { units, precision: 16 });
+  return `${PROFILE_LABELS[style.profile]} · ${shortSize} · ${length} long`;
 }
 
 export function describeStyleFigures(style: StyleFields, units: Units): LabeledValue[] {

@@ -9,6 +9,8 @@ test.each([
   ['wood-square-1-1-2', 'imperial', 'Square · 1 1/2" × 1 1/2" · 36" long'],
   ['wood-pin-top-1-1-4', 'imperial', 'Round · 1 1/4" to 5/8" · 36" long'],
   ['wood-square-32mm', 'metric', 'Square · 32 × 32 mm · 900 mm long'],
+  ['wood-square-32mm', 'imperial', 'Square · 1.26" × 1.26" · 35 7/16" long'],
+  ['wood-square-1-1-2', 'metric', 'Square · 38.1 × 38.1 mm · 914 mm long'],
   ['steel-round-16mm', 'metric', 'Round · 16 mm · 1000 mm long'],
 ])('describeStyle describes %s', (id, units, expected) => {
   expect(describeStyle(findById(BUILT_IN_STYLES, id), units)).toBe(expected);
