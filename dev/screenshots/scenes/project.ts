@@ -25,7 +25,13 @@ export const PROJECT_SCENES: Scene[] = [
     steps: [openMenu, pressButton('Delete project')],
   },
   { name: 'project-reorder', path: `${PROJECT_PATH}/reorder` },
+  { name: 'project-reorder-long-text', path: `${PROJECT_PATH}/reorder`, fixture: 'longText' },
   { name: 'project-editor-new', path: '/edit/project' },
+  {
+    name: 'project-editor-suggestions',
+    path: '/edit/project',
+    steps: [fillField('Client name', 'Sam')],
+  },
   { name: 'project-editor-filled', path: `/edit/project?projectId=${PROJECT_ID}` },
   { name: 'project-editor-error', path: '/edit/project', steps: [pressButton('Save project')] },
   {
@@ -44,6 +50,7 @@ export const PROJECT_SCENES: Scene[] = [
   },
   { name: 'materials', path: `${PROJECT_PATH}/materials` },
   { name: 'materials-fail', path: `/projects/${FAILING_PROJECT_ID}/materials` },
+  { name: 'materials-long-text', path: `${PROJECT_PATH}/materials`, fixture: 'longText' },
   { name: 'materials-metric', path: `${PROJECT_PATH}/materials`, fixture: 'metric' },
   { name: 'materials-empty', path: `${PROJECT_PATH}/materials`, fixture: 'noSections' },
 ];
