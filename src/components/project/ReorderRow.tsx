@@ -1,5 +1,4 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   type ReorderableListReorderEvent,
   useReorderableDrag,
@@ -13,9 +12,9 @@ import { SPACING } from '@/lib/theme/metrics';
 import { useServices } from '@/providers/ServicesProvider';
 
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { DragHandle } from './DragHandle';
 import { SectionTitle } from './SectionTitle';
 
 interface ReorderRowProps {
@@ -36,18 +35,11 @@ export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) 
     activateDrag();
   }
 
-  // The handle starts a drag on touch, before the list can start to scroll.
-  const handleGesture = Gesture.Tap().onBegin(startDrag).runOnJS(true);
-
   // Screen readers use the two buttons, so neither drag target is an accessibility element.
   return (
     <Pressable accessible={false} tabIndex={-1} onLongPress={startDrag} style={styles.cell}>
       <Card isPadded={false} style={styles.row}>
-        <GestureDetector gesture={handleGesture}>
-          <View testID="drag-handle" collapsable={false} style={styles.handle}>
-            <Icon name="reorder-three" size={26} color="mutedText" />
-          </View>
-        </GestureDetector>
+        <DragHandle onDragStart={startDrag} />
         <View accessible style={styles.text}>
           <SectionTitle section={section} />
           {layout && (
@@ -76,6 +68,5 @@ export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.sm },
-  handle: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1, paddingVertical: SPACING.md },
 });

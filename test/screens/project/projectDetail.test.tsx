@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createStyle, updateStyle } from '@/lib/database/customStyles';
 
@@ -16,6 +17,11 @@ import { buildFlatInputs, buildStyleChoice } from '../../support/layoutBuilders'
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime, enterText, pressControl } from '../../support/userActions';
+
+// jest.config.js loads the library from its source, and these utilities must share its registry.
+jest.mock('react-native-gesture-handler/jest-utils', () =>
+  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
+);
 
 const SECTIONS = [{ label: 'House side', quantity: 3 }, { label: 'Yard side' }];
 const FAILING_SECTION = { label: 'Gate', inputs: buildFlatInputs({ overrideCount: 11 }) };
@@ -170,6 +176,16 @@ describe('reordering', () => {
 
     expect(screen.getByLabelText('Move Yard side up')).toBeDisabled();
     expect(screen.getByLabelText('Move House side down')).toBeDisabled();
+  });
+
+  test('starts no drag for a touch on a handle that has already ended', async () => {
+    const { services } = await renderProject({ sections: SECTIONS });
+    await pressControl('Reorder');
+
+    fireGestureHandler(getByGestureTestId('drag-handle'));
+    await advanceTime();
+
+    expect(services.haptics.playStep).not.toHaveBeenCalled();
   });
 
   test('keeps the saved order when discarded', async () => {
