@@ -15,7 +15,6 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { DragHandle } from './DragHandle';
-import { SectionTitle } from './SectionTitle';
 
 interface ReorderRowProps {
   section: SavedSection;
@@ -41,25 +40,29 @@ export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) 
       <Card isPadded={false} style={styles.row}>
         <DragHandle onDragStart={startDrag} />
         <View accessible style={styles.text}>
-          <SectionTitle section={section} />
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {section.label}
+          </Text>
           {layout && (
             <Text variant="detail" color="mutedText">
               {describeRun(layout, format)}
             </Text>
           )}
         </View>
-        <IconButton
-          icon="arrow-up"
-          accessibilityLabel={`Move ${section.label} up`}
-          isDisabled={index === 0}
-          onPress={() => onMove({ from: index, to: index - 1 })}
-        />
-        <IconButton
-          icon="arrow-down"
-          accessibilityLabel={`Move ${section.label} down`}
-          isDisabled={isLast}
-          onPress={() => onMove({ from: index, to: index + 1 })}
-        />
+        <View style={styles.buttons}>
+          <IconButton
+            icon="arrow-up"
+            accessibilityLabel={`Move ${section.label} up`}
+            isDisabled={index === 0}
+            onPress={() => onMove({ from: index, to: index - 1 })}
+          />
+          <IconButton
+            icon="arrow-down"
+            accessibilityLabel={`Move ${section.label} down`}
+            isDisabled={isLast}
+            onPress={() => onMove({ from: index, to: index + 1 })}
+          />
+        </View>
       </Card>
     </Pressable>
   );
@@ -67,6 +70,7 @@ export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) 
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
   text: { flex: 1, paddingVertical: SPACING.md },
 });
