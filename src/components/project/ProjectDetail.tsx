@@ -1,11 +1,8 @@
 import { useRouter } from 'expo-router';
 
-import { useDialogs } from '@/hooks/useDialogs';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
-import { LIMITS } from '@/lib/jobs/limits';
-import { SECTION_LIMIT_MESSAGE } from '@/lib/messages/describeStorageError';
 
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -17,20 +14,12 @@ import { SectionList } from './SectionList';
 
 export function ProjectDetail({ project, sections }: ProjectWithSections) {
   const router = useRouter();
-  const { showMessage } = useDialogs();
   const actions = useProjectActions({ onDeleted: useGoBack() });
   const target = { ...project, sectionCount: sections.length };
+  const params = { projectId: project.id };
 
-  function openSectionForm(pathname: '/edit/section' | '/edit/split-run') {
-    if (sections.length < LIMITS.sectionsPerProject) {
-      router.navigate({ pathname, params: { projectId: project.id } });
-    } else {
-      showMessage('This project is full', SECTION_LIMIT_MESSAGE);
-    }
-  }
-
-  const addSection = () => openSectionForm('/edit/section');
-  const splitRun = () => openSectionForm('/edit/split-run');
+  const addSection = () => router.navigate({ pathname: '/edit/section', params });
+  const splitRun = () => router.navigate({ pathname: '/edit/split-run', params });
   const showMenu = () =>
     actions.showProjectMenu(target, {
       label: 'Split a long run',
