@@ -8,6 +8,7 @@ import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { NoSectionsState } from './NoSectionsState';
+import { NotesGroup } from './NotesGroup';
 import { ProjectFooter } from './ProjectFooter';
 import { ProjectOverview } from './ProjectOverview';
 import { SectionList } from './SectionList';
@@ -50,6 +51,7 @@ export function ProjectDetail({ project, sections }: ProjectWithSections) {
     <Screen presentation="stack" header={header}>
       {overview}
       <NoSectionsState onAddSection={addSection} onSplitRun={splitRun} />
+      <NotesGroup notes={project.notes} />
     </Screen>
   ) : (
     <Screen presentation="stack" header={header} footer={footer} isScrollable={false}>

@@ -6,7 +6,6 @@ import { TotalsCard } from '../materials/TotalsCard';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { ProjectInfo } from './ProjectInfo';
-import { ProjectNotes } from './ProjectNotes';
 
 interface ProjectOverviewProps extends ProjectWithSections {
   onUnarchive: () => void;
@@ -36,7 +35,6 @@ export function ProjectOverview({ project, sections, onUnarchive }: ProjectOverv
         </ListGroup>
       )}
       {sections.length > 0 && <TotalsCard sections={sections} onPress={openMaterials} />}
-      {project.notes !== '' && <ProjectNotes notes={project.notes} />}
     </>
   );
 }

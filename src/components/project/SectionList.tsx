@@ -12,6 +12,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { NotesGroup } from './NotesGroup';
 import { SectionRow } from './SectionRow';
 
 interface SectionListProps extends ProjectWithSections {
@@ -58,16 +59,18 @@ export function SectionList({ project, sections, header, onSplitRun }: SectionLi
         </>
       }
       ListFooterComponent={
-        <ListGroup>
-          <ListRow
-            icon="cut-outline"
-            title="Split a long run"
-            detail="Equal bays, with post marks"
-            onPress={onSplitRun}
-          />
-        </ListGroup>
+        <View style={styles.footer}>
+          <ListGroup>
+            <ListRow
+              icon="cut-outline"
+              title="Split a long run"
+              detail="Equal bays, with post marks"
+              onPress={onSplitRun}
+            />
+          </ListGroup>
+          <NotesGroup notes={project.notes} />
+        </View>
       }
-      ListFooterComponentStyle={styles.footer}
       // Otherwise a reorder scrolls the list to follow the row that was first.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -78,7 +81,7 @@ export function SectionList({ project, sections, header, onSplitRun }: SectionLi
 const useStyles = createStylesHook(({ minTouchSize }) => ({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   header: { gap: BLOCK_GAP },
-  footer: { paddingTop: BLOCK_GAP },
+  footer: { gap: BLOCK_GAP, paddingTop: BLOCK_GAP },
   titleRow: {
     minHeight: minTouchSize,
     flexDirection: 'row',

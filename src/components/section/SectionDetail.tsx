@@ -11,12 +11,11 @@ import { evaluateSpec } from '@/lib/catalog/evaluateSpec';
 import type { SavedSection } from '@/lib/jobs/types';
 import { hasTapeMarks } from '@/lib/messages/describeTightness';
 
+import { NotesGroup } from '../project/NotesGroup';
 import { LayoutAidNote } from '../result/LayoutAidNote';
 import { WorksiteButton } from '../shell/WorksiteButton';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { GroupTitle } from '../ui/ListGroup';
 import { RecordTitle } from '../ui/RecordTitle';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -72,14 +71,7 @@ export function SectionDetail({ section }: { section: SavedSection }) {
       ) : (
         <InvalidSectionCard error={evaluation.error} onEdit={editSection} />
       )}
-      {section.notes !== '' && (
-        <View>
-          <GroupTitle>Notes</GroupTitle>
-          <Card>
-            <Text selectable>{section.notes}</Text>
-          </Card>
-        </View>
-      )}
+      <NotesGroup notes={section.notes} />
       <LayoutAidNote />
     </Screen>
   );
