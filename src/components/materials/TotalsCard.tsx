@@ -3,19 +3,18 @@ import { Pressable, View } from 'react-native';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useMaterials } from '@/hooks/useMaterials';
 import type { SectionFields } from '@/lib/jobs/types';
-import { describeTotalsWarnings } from '@/lib/messages/describeProject';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ValueRow } from '../ui/ValueRow';
 import { TotalsFigures } from './TotalsFigures';
+import { TotalsWarnings } from './TotalsWarnings';
 
-interface TotalsCardProps {
+export interface TotalsCardProps {
   sections: SectionFields[];
   onPress: () => void;
 }
@@ -33,11 +32,7 @@ export function TotalsCard({ sections, onPress }: TotalsCardProps) {
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.content}>
         <TotalsFigures totals={description.totals} />
         <View style={styles.rows}>
-          {describeTotalsWarnings(bill).map((warning) => (
-            <Notice key={warning} tone="warning" isOnCard>
-              {warning}
-            </Notice>
-          ))}
+          <TotalsWarnings bill={bill} />
           {description.balusters.slice(0, MAX_ROW_COUNT).map(({ label, value }, index) => (
             <ValueRow key={index} label={label} value={value} isOnCard />
           ))}

@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import type { ProjectWithSections } from '@/hooks/useProjectWithSections';
 
+import { CompactTotalsCard } from '../materials/CompactTotalsCard';
 import { TotalsCard } from '../materials/TotalsCard';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -14,6 +16,7 @@ interface ProjectOverviewProps extends ProjectWithSections {
 /** Everything on a project's screen above its sections. */
 export function ProjectOverview({ project, sections, onUnarchive }: ProjectOverviewProps) {
   const router = useRouter();
+  const Totals = useContentSize().isCompact ? CompactTotalsCard : TotalsCard;
   const openMaterials = () =>
     router.navigate({
       pathname: '/projects/[projectId]/materials',
@@ -34,7 +37,7 @@ export function ProjectOverview({ project, sections, onUnarchive }: ProjectOverv
           />
         </ListGroup>
       )}
-      {sections.length > 0 && <TotalsCard sections={sections} onPress={openMaterials} />}
+      {sections.length > 0 && <Totals sections={sections} onPress={openMaterials} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createStyle, updateStyle } from '@/lib/database/customStyles';
@@ -198,14 +199,30 @@ describe('reordering', () => {
 });
 
 describe('materials', () => {
+  const initialWindow = Dimensions.get('window');
+  const setFontScale = (fontScale) =>
+    Dimensions.set({ window: { ...initialWindow, width: 390, fontScale } });
+
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
   test('add a 5% spare, rounded up', async () => {
+    setFontScale(1);
     await renderProject({ sections: SECTIONS });
 
     expect(screen.getByText('52 + 3')).toBeOnTheScreen();
     expect(screen.getByLabelText('To order: 55')).toBeOnTheScreen();
   });
 
-  test('flag a failing section in the totals', async () => {
+  test('omit the breakdown from the totals at a large text size', async () => {
+    setFontScale(2);
+    await renderProject({ sections: SECTIONS });
+
+    expect(screen.getByLabelText('To order: 55')).toBeOnTheScreen();
+    expect(screen.queryByText('52 + 3')).toBeNull();
+  });
+
+  test.each([1, 2])('flag a failing section in the totals at font scale %i', async (fontScale) => {
+    setFontScale(fontScale);
     await renderProject({ sections: [FAILING_SECTION] });
 
     expect(screen.getByText('Includes 1 failing section')).toBeOnTheScreen();
