@@ -14,8 +14,8 @@ import type { SectionFields } from '@/lib/jobs/types';
 import { KeypadResult } from '../result/KeypadResult';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SaveButtons } from './SaveButtons';
 import { SavedConfirmation } from './SavedConfirmation';
+import { SectionEditorFooter } from './SectionEditorFooter';
 import { SectionFormFields } from './SectionFormFields';
 
 export function NewSectionEditor({ project, sections }: ProjectWithSections) {
@@ -58,7 +58,7 @@ export function NewSectionEditor({ project, sections }: ProjectWithSections) {
         )
       }
       footer={
-        <SaveButtons
+        <SectionEditorFooter
           form={form}
           isSaving={isPending || isClosing}
           onSave={saveAndClose}

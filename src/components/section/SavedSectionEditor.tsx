@@ -12,7 +12,7 @@ import { Notice } from '../ui/Notice';
 import { QueryScreen } from '../ui/QueryScreen';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SaveButtons } from './SaveButtons';
+import { SectionEditorFooter } from './SectionEditorFooter';
 import { SectionFormFields } from './SectionFormFields';
 
 export function SavedSectionEditor({ sectionId }: { sectionId: string }) {
@@ -41,7 +41,7 @@ function LoadedEditor({ section }: { section: SavedSection }) {
       presentation="modal"
       header={<ScreenHeader exit="close" title="Edit section" />}
       keypadSummary={<KeypadResult evaluation={form.editor.evaluation} />}
-      footer={<SaveButtons form={form} isSaving={isPending} onSave={saveAndClose} />}
+      footer={<SectionEditorFooter form={form} isSaving={isPending} onSave={saveAndClose} />}
     >
       {section.snapshot.reason === 'ruleNotApplicable' && (
         <Notice tone="warning">

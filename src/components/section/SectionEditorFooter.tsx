@@ -10,8 +10,9 @@ import { BLOCK_GAP } from '@/lib/theme/metrics';
 import { useKeypadStore } from '@/providers/KeypadProvider';
 
 import { Button } from '../ui/Button';
+import { SaveStatus } from './SaveStatus';
 
-interface SaveButtonsProps {
+interface SectionEditorFooterProps {
   form: SectionForm;
   isSaving: boolean;
   onSave: (fields: SectionFields) => void;
@@ -19,11 +20,18 @@ interface SaveButtonsProps {
   onSaveAndAdd?: (fields: SectionFields) => Promise<boolean>;
 }
 
-export function SaveButtons({ form, isSaving, onSave, onSaveAndAdd }: SaveButtonsProps) {
+export function SectionEditorFooter({
+  form,
+  isSaving,
+  onSave,
+  onSaveAndAdd,
+}: SectionEditorFooterProps) {
   const submitSection = useSubmitSection(form);
   const keypadStore = useKeypadStore();
   const { isCompact } = useContentSize();
-  const shape = useIsKeypadOpen() ? 'pill' : 'block';
+  const isKeypadOpen = useIsKeypadOpen();
+  const { evaluation } = form.editor;
+  const shape = isKeypadOpen ? 'pill' : 'block';
 
   async function saveAndAdd(fields: SectionFields) {
     const isReset = await onSaveAndAdd?.(fields);
@@ -31,26 +39,29 @@ export function SaveButtons({ form, isSaving, onSave, onSaveAndAdd }: SaveButton
   }
 
   return (
-    <View style={styles.row}>
-      {onSaveAndAdd && (
+    <>
+      {!isKeypadOpen && evaluation.state === 'valid' && <SaveStatus layout={evaluation.layout} />}
+      <View style={styles.row}>
+        {onSaveAndAdd && (
+          <Button
+            label={isCompact ? 'Save and add' : 'Save and add another'}
+            accessibilityLabel="Save and add another"
+            variant="secondary"
+            shape={shape}
+            isDisabled={isSaving}
+            onPress={() => submitSection(saveAndAdd)}
+            style={styles.shrinkingButton}
+          />
+        )}
         <Button
-          label={isCompact ? 'Save and add' : 'Save and add another'}
-          accessibilityLabel="Save and add another"
-          variant="secondary"
+          label="Save"
           shape={shape}
           isDisabled={isSaving}
-          onPress={() => submitSection(saveAndAdd)}
-          style={styles.shrinkingButton}
+          onPress={() => submitSection(onSave)}
+          style={styles.button}
         />
-      )}
-      <Button
-        label="Save"
-        shape={shape}
-        isDisabled={isSaving}
-        onPress={() => submitSection(onSave)}
-        style={styles.button}
-      />
-    </View>
+      </View>
+    </>
   );
 }
 
