@@ -1,3 +1,4 @@
+import { useContentSize } from '@/hooks/useContentSize';
 import type { ProjectListData } from '@/hooks/useProjects';
 import { formatCount } from '@/lib/messages/formatCount';
 
@@ -16,13 +17,14 @@ export function ProjectListFooter({
   onChangeArchived,
   onClearSearch,
 }: ProjectListFooterProps) {
+  const { isShort } = useContentSize();
   const { searchText = '', isArchived = false } = data.options;
   const isEmpty = data.projects.length === 0;
 
   if (searchText === '') {
     return isEmpty && !isArchived ? (
       <EmptyState
-        icon="archive-outline"
+        icon={isShort ? undefined : 'archive-outline'}
         title="No active projects"
         message="Your finished jobs are safe in the archive."
       >

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { EvaluatedLayout } from '@/lib/catalog/types';
 import type { SavedSection } from '@/lib/jobs/types';
@@ -21,6 +22,7 @@ interface SavedToProjectProps {
 export function SavedToProject({ section, projectName, layout }: SavedToProjectProps) {
   const router = useRouter();
   const goBack = useGoBack();
+  const { isShort } = useContentSize();
   const message = `“${section.label}” is now in “${projectName}”.`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
@@ -38,7 +40,11 @@ export function SavedToProject({ section, projectName, layout }: SavedToProjectP
   return (
     <Screen presentation="modal" header={<ScreenHeader exit="close" />} footer={footer}>
       <LayoutPreview layout={layout} />
-      <EmptyState icon="checkmark" title="Section saved" message={message} />
+      <EmptyState
+        icon={isShort ? undefined : 'checkmark'}
+        title="Section saved"
+        message={message}
+      />
     </Screen>
   );
 }
