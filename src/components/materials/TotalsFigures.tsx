@@ -6,13 +6,13 @@ import { SPACING } from '@/lib/theme/metrics';
 
 import { Figure } from '../ui/Figure';
 
-/** Beyond this many characters in all, the four figures overflow one line. */
-const MAX_SINGLE_LINE_LENGTH = 14;
+/** Content width per character, at normal text size, below which the figures overflow a line. */
+const MIN_WIDTH_PER_CHARACTER = 25;
 
 export function TotalsFigures({ totals }: Pick<MaterialsDescription, 'totals'>) {
-  const { isCompact } = useContentSize();
-  const totalLength = totals.map(({ value }) => value).join('').length;
-  const isGrid = isCompact || totalLength > MAX_SINGLE_LINE_LENGTH;
+  const { isCompact, contentWidth, textScale } = useContentSize();
+  const characterCount = totals.map(({ value }) => value).join('').length;
+  const isGrid = isCompact || contentWidth / textScale < characterCount * MIN_WIDTH_PER_CHARACTER;
 
   return (
     <View style={styles.figures}>

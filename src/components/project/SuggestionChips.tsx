@@ -1,8 +1,8 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { useContentSize } from '@/hooks/useContentSize';
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -18,8 +18,25 @@ interface SuggestionChipsProps {
 export function SuggestionChips({ suggestions, icon, onSelect }: SuggestionChipsProps) {
   const styles = useStyles();
   const { contentWidth } = useContentSize();
+  const isTablet = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   if (suggestions.length === 0) return null;
 
+  const chips = suggestions.map((suggestion) => (
+    <Touchable
+      key={suggestion}
+      aria-label={`Use ${suggestion}`}
+      onPress={() => onSelect(suggestion)}
+      style={[styles.chip, { maxWidth: contentWidth - SPACING.xl }]}
+    >
+      <Icon name={icon} size={16} color="mutedText" />
+      <Text variant="detailStrong" numberOfLines={1} style={styles.label}>
+        {suggestion}
+      </Text>
+    </Touchable>
+  ));
+
+  // On a tablet, a scrolling line would be clipped at the column's edge, inside the screen.
+  if (isTablet) return <View style={styles.wrappedChips}>{chips}</View>;
   return (
     <ScrollView
       horizontal
@@ -28,19 +45,7 @@ export function SuggestionChips({ suggestions, icon, onSelect }: SuggestionChips
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {suggestions.map((suggestion) => (
-        <Touchable
-          key={suggestion}
-          aria-label={`Use ${suggestion}`}
-          onPress={() => onSelect(suggestion)}
-          style={[styles.chip, { maxWidth: contentWidth - SPACING.xl }]}
-        >
-          <Icon name={icon} size={16} color="mutedText" />
-          <Text variant="detailStrong" numberOfLines={1} style={styles.label}>
-            {suggestion}
-          </Text>
-        </Touchable>
-      ))}
+      {chips}
     </ScrollView>
   );
 }
@@ -48,6 +53,7 @@ export function SuggestionChips({ suggestions, icon, onSelect }: SuggestionChips
 const useStyles = createStylesHook(({ colors, minTouchSize, outlineWidth }) => ({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  wrappedChips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     minHeight: minTouchSize,
     flexDirection: 'row',
