@@ -34,14 +34,14 @@ export function BayHeadline({ form }: { form: SplitForm }) {
     );
   }
 
-  const { status, reason } = describeResult(bay.layout, format);
+  const { status, reason, citation } = describeResult(bay.layout, format);
   const { balusterCount } = bay.layout.result;
   const totalCount = balusterCount * evaluation.split.bayCount;
   return (
     <ResultHeadline
       badge={<StatusBadge status={status} variant="large" />}
-      title={`${formatCount(balusterCount, 'baluster')} a bay, ${totalCount} in all`}
-      detail={reason}
+      title={`${formatCount(balusterCount, 'baluster')} a bay, ${totalCount}\u00A0in\u00A0all`}
+      detail={[reason, citation].filter(Boolean).join('\n')}
     />
   );
 }

@@ -47,6 +47,14 @@ describe('6230 mm with 40 mm posts and openings up to 1830 mm', () => {
     expect(screen.getByText('PASS')).toBeOnTheScreen();
   });
 
+  test('cites the code that it passes', async () => {
+    await openSplitRun();
+
+    await enterRun('6230', '40', '1830');
+
+    expect(screen.getByText(/^Baluster gaps are under .* IRC 2021/)).toBeOnTheScreen();
+  });
+
   test('is added as one section, with the post marks in its notes', async () => {
     const { readSections } = await openSplitRun();
     await enterRun('6230', '40', '1830');
