@@ -34,7 +34,9 @@ export const SwipeableProjectCard = memo(function SwipeableProjectCard({
     isSwiped.current = true;
     onSwipeStart(swipeableRef.current);
   }, [onSwipeStart]);
-  const handleClose = useCallback(() => void (isSwiped.current = false), []);
+  const handleClose = useCallback(() => {
+    isSwiped.current = false;
+  }, []);
 
   // The card moves with the pointer, so the end of a swipe can also arrive as a press.
   function handlePress() {

@@ -16,7 +16,7 @@ interface ProjectChoicesProps {
   onSelect: (project: ProjectSummary) => void;
 }
 
-function describeProject({ clientName, sectionCount }: ProjectSummary): string {
+function describeChoice({ clientName, sectionCount }: ProjectSummary): string {
   const sections = sectionCount === 0 ? 'No sections yet' : formatCount(sectionCount, 'section');
   return [clientName, sections].filter(Boolean).join(' · ');
 }
@@ -47,7 +47,7 @@ export function ProjectChoices({ excludedProjectId, onSelect }: ProjectChoicesPr
               key={project.id}
               icon="book-outline"
               title={project.name}
-              detail={describeProject(project)}
+              detail={describeChoice(project)}
               onPress={() => onSelect(project)}
             />
           ))}
