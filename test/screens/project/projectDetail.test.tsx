@@ -111,7 +111,7 @@ describe('sections', () => {
     expect(screen.getByLabelText('Gate, 11 balusters · 72", fail')).toBeOnTheScreen();
   });
 
-  test('open their menu on a long press', async () => {
+  test('can be deleted from the menu of a long press', async () => {
     await renderProject({ sections: SECTIONS });
 
     await longPressRow('House side');

@@ -87,7 +87,7 @@ test('after a section on treads, the keypad opens on an empty number of treads',
   expect((await readSections())[1].inputs).toEqual(buildTreadInputs({ treadCount: 5 }));
 });
 
-test('with Save and add another, a section costs its run and one tap', async () => {
+test('Save and add another saves consecutive sections from their runs alone', async () => {
   const { readSections } = await openEditor();
 
   for (const digit of ['7', '8', '9']) {
@@ -137,25 +137,37 @@ test('a failing section is saved as failing', async () => {
   expect(await readSections()).toMatchObject([{ snapshot: { status: 'fail', balusterCount: 12 } }]);
 });
 
-test.each([
+describe.each([
   ['Run length', '', 'Enter the run'],
   ['Run length', '1', /Balusters do not fit/],
   ['Quantity', '100', 'Quantity must be a whole number from 1 to 99'],
   ['Quantity', '', 'Quantity must be a whole number from 1 to 99'],
   ['Baluster height', '0', 'Baluster height must be more than 0'],
   ['Post count', '1000', 'Post count must be a whole number from 0 to 999'],
-])('Save refuses %s "%s" and opens the keypad on it', async (label, text, message) => {
-  const { readSections } = await openEditor();
-  await pressKeys('7', '2', 'Done');
-  await enterText(label, text);
+])('Save with %s "%s"', (label, text, message) => {
+  async function saveInvalidForm() {
+    const app = await openEditor();
+    await pressKeys('7', '2', 'Done');
+    await enterText(label, text);
+    await pressControl('Save');
+    await advanceTime(1000);
+    return app;
+  }
 
-  await pressControl('Save');
-  await advanceTime(1000);
+  test('is refused with an error', async () => {
+    const { readSections } = await saveInvalidForm();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(message);
-  expect(await readSections()).toEqual([]);
-  await pressKeys('9');
-  expect(screen.getByLabelText(label)).toHaveDisplayValue('9');
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(await readSections()).toEqual([]);
+  });
+
+  test('opens the keypad on that field', async () => {
+    await saveInvalidForm();
+
+    await pressKeys('9');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('9');
+  });
 });
 
 test.each([
@@ -173,24 +185,38 @@ test.each([
   expect(await readSections()).toEqual([]);
 });
 
-test('a full disk keeps the form, which saves once there is space', async () => {
-  const { services, readSections } = await openEditor();
-  const connection = await services.openDatabase();
+describe('with a full database', () => {
   const notes = '測'.repeat(4000);
-  await pressKeys('7', '2');
-  await enterText('Notes', notes);
-  await connection.execAsync('PRAGMA max_page_count = 1');
 
-  await pressControl('Save and add another');
+  async function saveToFullDatabase() {
+    const app = await openEditor();
+    const connection = await app.services.openDatabase();
+    await pressKeys('7', '2');
+    await enterText('Notes', notes);
+    await connection.execAsync('PRAGMA max_page_count = 1');
+    await pressControl('Save and add another');
+    return { ...app, connection };
+  }
 
-  expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
-  await pressControl('OK');
-  expect(screen.getByLabelText('Run length')).toHaveDisplayValue('72');
-  expect(await readSections()).toEqual([]);
+  test('asks to free up space, and keeps the form', async () => {
+    const { readSections } = await saveToFullDatabase();
+    expect(screen.getByText('Could not save — free up space')).toBeOnTheScreen();
 
-  await connection.execAsync('PRAGMA max_page_count = 1000');
-  await pressControl('Save');
-  expect(await readSections()).toMatchObject([{ notes }]);
+    await pressControl('OK');
+
+    expect(screen.getByLabelText('Run length')).toHaveDisplayValue('72');
+    expect(await readSections()).toEqual([]);
+  });
+
+  test('saves once space is freed', async () => {
+    const { connection, readSections } = await saveToFullDatabase();
+    await pressControl('OK');
+    await connection.execAsync('PRAGMA max_page_count = 1000');
+
+    await pressControl('Save');
+
+    expect(await readSections()).toMatchObject([{ notes }]);
+  });
 });
 
 describe('closing', () => {

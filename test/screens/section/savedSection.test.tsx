@@ -86,7 +86,7 @@ test('closing an edited section asks first', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test.each([
+describe.each([
   [
     'on treads',
     { inputs: buildTreadInputs(), baluster: buildCustomChoice(12.7) },
@@ -103,7 +103,7 @@ test.each([
     'Fixed on center',
   ],
   [
-    'with lengths that no tape shows',
+    'with lengths finer than the display precision',
     {
       inputs: buildRakeInputs({
         runLengthMm: 1507.123456,
@@ -116,17 +116,24 @@ test.each([
     },
     'Bottom rail clearance',
   ],
-])('a section %s opens, and an unedited save changes nothing', async (_name, fields, text) => {
-  const { sections, readSections } = await openSection(fields);
-  expect(screen.getByText(text)).toBeOnTheScreen();
+])('a section %s', (_description, fields, expectedText) => {
+  test('shows what is specific to its inputs', async () => {
+    await openSection(fields);
 
-  await pressControl('Edit');
-  await pressControl('Save');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 
-  const [saved] = await readSections();
-  const snapshot = { ...sections[0].snapshot, computedAt: saved.updatedAt };
-  expect(saved.updatedAt).toBeGreaterThan(sections[0].updatedAt);
-  expect(saved).toEqual({ ...sections[0], snapshot, updatedAt: saved.updatedAt });
+  test('keeps its fields after an unedited save', async () => {
+    const { sections, readSections } = await openSection(fields);
+
+    await pressControl('Edit');
+    await pressControl('Save');
+
+    const [saved] = await readSections();
+    const snapshot = { ...sections[0].snapshot, computedAt: saved.updatedAt };
+    expect(saved.updatedAt).toBeGreaterThan(sections[0].updatedAt);
+    expect(saved).toEqual({ ...sections[0], snapshot, updatedAt: saved.updatedAt });
+  });
 });
 
 describe('a section that a catalog edit made invalid', () => {

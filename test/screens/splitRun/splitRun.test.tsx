@@ -108,7 +108,7 @@ describe('a baluster added to tight bays', () => {
     expect((await readSections())[0].snapshot.balusterCount).toBe(13);
   });
 
-  test('can be taken back', async () => {
+  test('is removed by Reset', async () => {
     await addBaluster();
 
     await pressControl('Reset');
@@ -178,21 +178,33 @@ test('a rake warns that its stair triangle is not checked', async () => {
   expect(screen.getByText(/Stair triangle not checked/)).toBeOnTheScreen();
 });
 
-test.each([
+describe.each([
   ['Longest opening', ['100 m', '40', '900'], 'Over 99 bays. Allow a longer opening'],
   ['Overall length', ['101 m', '40', '1830'], 'Enter 100 m or less'],
   ['Longest opening', ['6230', '40', ''], 'Enter the longest opening'],
-])('refuses %s of %j and opens the keypad on it', async (label, texts, message) => {
-  const { readSections } = await openSplitRun();
-  await enterRun(texts[0], texts[1], texts[2]);
+])('adding with an invalid %s in %j', (label, [overallLength, postWidth, maxOpening], message) => {
+  async function addInvalidSplit() {
+    const app = await openSplitRun();
+    await enterRun(overallLength, postWidth, maxOpening);
+    await pressControl('Add to project');
+    await advanceTime(1000);
+    return app;
+  }
 
-  await pressControl('Add to project');
-  await advanceTime(1000);
+  test('is refused with an error', async () => {
+    const { readSections } = await addInvalidSplit();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(message);
-  expect(await readSections()).toEqual([]);
-  await pressKeys('9');
-  expect(screen.getByLabelText(label)).toHaveDisplayValue('9');
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(await readSections()).toEqual([]);
+  });
+
+  test('opens the keypad on that field', async () => {
+    await addInvalidSplit();
+
+    await pressKeys('9');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('9');
+  });
 });
 
 test('bays narrower than the baluster are not added', async () => {
