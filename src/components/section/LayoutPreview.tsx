@@ -46,7 +46,7 @@ export function LayoutPreview({ layout }: { layout: EvaluatedLayout }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: SPACING.xs },
   headline: {
     flexDirection: 'row',
