@@ -62,7 +62,9 @@ export function widenMixedNumbers(text: string): string {
   return text.replace(MIXED_NUMBER_SPACE, '$1\u00A0\u00A0');
 }
 
-/** Widens mixed numbers, and keeps each length on one line. */
+const SPACE_BEFORE_UNIT = /(\d"?) (?=(?:mm|m|ft|long|treads?|sections?|posts?)\b)/g;
+
+/** Widens mixed numbers, and keeps each number on one line with its unit. */
 export function typesetLengths(text: string): string {
-  return widenMixedNumbers(text).replace(/(\d) (?=mm\b)/g, '$1\u00A0');
+  return widenMixedNumbers(text).replace(SPACE_BEFORE_UNIT, '$1\u00A0');
 }

@@ -7,3 +7,12 @@ test('only the space inside a mixed number is widened', () => {
 test('a length does not wrap before its metric unit', () => {
   expect(typesetLengths('under 100 mm')).toBe('under 100\u00A0mm');
 });
+
+test.each([
+  ['6 treads', '6\u00A0treads'],
+  ['255 ft', '255\u00A0ft'],
+  ['36" long', '36"\u00A0long'],
+  ['2 more', '2 more'],
+])('typesets %j as %j', (text, expected) => {
+  expect(typesetLengths(text)).toBe(expected);
+});
