@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 
 import { createDeviceServices } from '@/providers/services/createDeviceServices';
-import { holdSplashScreen } from '@/providers/services/splashScreen';
+import { preventSplashScreenAutoHide } from '@/providers/services/splashScreen';
 import { Root } from '@/Root';
 
 const services = createDeviceServices();
 
-holdSplashScreen();
+preventSplashScreenAutoHide();
 registerRootComponent(() => <Root services={services} />);

@@ -5,12 +5,12 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/providers/services/createDeviceServices';
-import { holdSplashScreen } from '@/providers/services/splashScreen';
+import { preventSplashScreenAutoHide } from '@/providers/services/splashScreen';
 import { Root } from '@/Root';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 
 const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceServices();
 
-holdSplashScreen();
+preventSplashScreenAutoHide();
 registerRootComponent(() => <Root services={services} />);

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
+import type { PageSize } from '@/lib/pdf/pageSize';
 import type { KeyValueStore } from '@/lib/storage/types';
 import type {
   HtmlPreviewProps,
   LogoPickResult,
-  PageSize,
   PickedDocument,
   Services,
   SharedFileKind,

@@ -1,6 +1,8 @@
 import { printAsync, printToFileAsync } from 'expo-print';
 
-import type { PageSize, Printer } from './types';
+import type { PageSize } from '@/lib/pdf/pageSize';
+
+import type { Printer } from './types';
 
 const IOS_CANCEL_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PageSize } from '@/lib/pdf/pageSize';
 import type { Region } from '@/lib/settings/types';
 import type { FileStore, KeyValueStore, SqlConnection } from '@/lib/storage/types';
 
@@ -44,11 +45,6 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves to null when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
-}
-
-export interface PageSize {
-  widthPt: number;
-  heightPt: number;
 }
 
 /** Pages have no margins: the HTML supplies its own. */
