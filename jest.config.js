@@ -12,6 +12,8 @@ function createScreenProject(platform) {
       ...moduleNameMapper,
       // Metro loads the source too: the worklets plugin misses gestures in the CommonJS build.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src/index.ts',
+      '^react-native-gesture-handler/jest-utils$':
+        'react-native-gesture-handler/src/jestUtils/index.ts',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
     },

@@ -19,11 +19,6 @@ import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
 import { advanceTime, enterText, pressControl } from '../../support/userActions';
 
-// jest.config.js loads the library from its source, and these utilities must share its registry.
-jest.mock('react-native-gesture-handler/jest-utils', () =>
-  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
-);
-
 const SECTIONS = [{ label: 'House side', quantity: 3 }, { label: 'Yard side' }];
 const FAILING_SECTION = { label: 'Gate', inputs: buildFlatInputs({ overrideCount: 11 }) };
 
