@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** Runs one task at a time: `runTask` ignores calls while a task is pending. */
+/** Runs one task at a time: while one is pending, `runTask` starts no other and resolves to null. */
 export function useExclusiveTask<TaskName extends string>() {
   const isLocked = useRef(false);
   const [pendingTask, setPendingTask] = useState<TaskName | null>(null);

@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import type { Database } from '@/lib/database/types';
 import { describeSaveError } from '@/lib/messages/describeStorageError';
 import { useDatabase } from '@/providers/DatabaseProvider';
 
 import { useDialogs } from './useDialogs';
+import { useExclusiveTask } from './useExclusiveTask';
 
 export type WriteResult<Value> = { ok: true; value: Value } | { ok: false };
 
@@ -19,35 +20,35 @@ interface WriteOptions {
  * Wraps a write. `runWrite` ignores calls while one is pending, refreshes every query before it
  * resolves, and reports a failure in a dialog.
  */
-export function useWrite<Parameters extends unknown[], Value>(
-  write: (database: Database, ...parameters: Parameters) => Promise<Value>,
+export function useWrite<Args extends unknown[], Value>(
+  write: (database: Database, ...args: Args) => Promise<Value>,
   { isSingleUse = false, describeError = describeSaveError }: WriteOptions = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { showMessage } = useDialogs();
-  const isLocked = useRef(false);
-  const [isPending, setPending] = useState(false);
+  const { runTask, pendingTask } = useExclusiveTask<'write'>();
+  const hasSucceeded = useRef(false);
 
-  async function runWrite(...parameters: Parameters): Promise<WriteResult<Value>> {
-    if (isLocked.current) return { ok: false };
-    isLocked.current = true;
-    setPending(true);
-
-    let result: WriteResult<Value> = { ok: false };
+  async function writeAndRefresh(args: Args): Promise<WriteResult<Value>> {
     try {
-      result = { ok: true, value: await write(database, ...parameters) };
+      const value = await write(database, ...args);
+      hasSucceeded.current = true;
+      return { ok: true, value };
     } catch (error) {
       showMessage(describeError(error));
+      return { ok: false };
+    } finally {
+      // A write that spans stores may have committed before it failed.
+      queryClient.removeQueries({ type: 'inactive' });
+      await queryClient.invalidateQueries();
     }
-
-    // A write that spans stores may have committed before it failed, so this runs in both cases.
-    queryClient.removeQueries({ type: 'inactive' });
-    await queryClient.invalidateQueries();
-    isLocked.current = result.ok && isSingleUse;
-    setPending(false);
-    return result;
   }
 
-  return { runWrite, isPending };
+  async function runWrite(...args: Args): Promise<WriteResult<Value>> {
+    if (isSingleUse && hasSucceeded.current) return { ok: false };
+    return (await runTask('write', () => writeAndRefresh(args))) ?? { ok: false };
+  }
+
+  return { runWrite, isPending: pendingTask !== null };
 }
