@@ -18,7 +18,7 @@ export function usePacketExport(project: Project, choices: ExportChoices) {
   const buildPacket = usePacketBuilder(project, choices);
   const shareFile = useShareFile();
   const { showMessage } = useDialogs();
-  const { runTask, pendingTask } = useExclusiveTask<'save' | 'print'>();
+  const { runTask, pendingTask } = useExclusiveTask<'save' | 'share' | 'print'>();
 
   function reportError(step: ExportStep, error: unknown) {
     const { title, message } = describeExportError(step, error);
@@ -53,7 +53,7 @@ export function usePacketExport(project: Project, choices: ExportChoices) {
 
   async function sharePacket() {
     const path = await runTask('save', savePdf);
-    if (path !== null) await shareFile(path, 'pdf');
+    if (path !== null) await runTask('share', () => shareFile(path, 'pdf'));
   }
 
   return { pendingTask, sharePacket, printPacket: () => runTask('print', openPrintDialog) };

@@ -75,6 +75,17 @@ describe('back up', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a second tap while the share sheet opens does not delete the shared file', async () => {
+    const { services, files } = await openBackupScreen(seedOneProject);
+    services.sharing.shareFile.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Back up now');
+    await pressControl('Back up now');
+
+    const [path] = files.listPaths();
+    expect(services.sharing.shareFile.mock.calls).toEqual([[files.getUri(path), 'json']]);
+  });
+
   test('without sharing, says that the file is only on this phone', async () => {
     const { services } = await openBackupScreen(seedOneProject);
     services.sharing.isAvailable.mockResolvedValue(false);

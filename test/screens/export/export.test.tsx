@@ -218,6 +218,16 @@ describe('the file', () => {
     expect(screen.getByRole('button', { name: 'Making the PDF…' })).toBeBusy();
     expect(services.printer.printToFile.mock.calls).toEqual([[expect.any(String), LETTER]]);
   });
+
+  test('a second tap while the share sheet opens does not share again', async () => {
+    const { services } = await openExport();
+    services.sharing.shareFile.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('Share PDF');
+    await pressControl('Share PDF');
+
+    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('failures', () => {
