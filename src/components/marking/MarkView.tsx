@@ -20,18 +20,22 @@ interface MarkViewProps {
   index: number;
 }
 
-/** Shares of the window's height. */
+/** Fractions of the window's height. */
 const DRAWING_HEIGHT_RATIOS = {
   regular: { elevation: 0.14, tape: 0.135 },
   short: { elevation: 0.1, tape: 0.12 },
 };
 
+const MAX_CAPTION_WIDTH = 300;
+
 export function MarkView({ marking, mark, index }: MarkViewProps) {
   const format = useSettings();
-  const { contentWidth, isShort } = useContentSize();
+  const { contentWidth, textScale, isCompact, isShort } = useContentSize();
   const { height } = useWindowDimensions();
   const { layout, marks, stepMm, caption, treadNotice, stepNotice } = marking;
   const ratios = DRAWING_HEIGHT_RATIOS[isShort ? 'short' : 'regular'];
+  // Treads add two lines of text. Where space is limited, the mark takes the elevation's height.
+  const hasElevation = layout.result.kind !== 'treads' || (!isShort && !isCompact);
 
   const elevation = buildElevation(layout, {
     width: contentWidth,
@@ -49,13 +53,13 @@ export function MarkView({ marking, mark, index }: MarkViewProps) {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <DrawingView drawing={elevation} ground="surface" />
+      {hasElevation && <DrawingView drawing={elevation} ground="surface" />}
       <View style={styles.reading}>
         <MarkFigure text={mark.text} marks={marks} />
         <Text
           variant={isShort ? 'detailStrong' : 'keyWord'}
           align="center"
-          style={!isShort && styles.caption}
+          style={[styles.caption, { maxWidth: MAX_CAPTION_WIDTH * textScale }]}
         >
           {caption}
         </Text>
@@ -82,7 +86,7 @@ export function MarkView({ marking, mark, index }: MarkViewProps) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   reading: { flexGrow: 6, justifyContent: 'center' },
-  caption: { paddingHorizontal: SPACING.lg },
+  caption: { width: '100%', alignSelf: 'center' },
   tape: { marginHorizontal: -SPACING.lg },
   spacer: { flexGrow: 1 },
 });

@@ -68,5 +68,10 @@ function MarkingButton({
 const styles = StyleSheet.create({
   row: { minHeight: 128, flexDirection: 'row', gap: BLOCK_GAP },
   shortRow: { minHeight: 88 },
-  button: { justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.result },
+  button: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.result,
+  },
 });

@@ -10,25 +10,24 @@ import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { DrawingView } from '../ui/DrawingView';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
 interface MarkingFinishProps {
   marking: Marking;
-  nextSectionLabel?: string;
   onBack: () => void;
 }
 
-export function MarkingFinish({ marking, nextSectionLabel, onBack }: MarkingFinishProps) {
+export function MarkingFinish({ marking, onBack }: MarkingFinishProps) {
   const styles = useStyles();
   const format = useSettings();
-  const { contentWidth, isShort } = useContentSize();
+  const { contentWidth, textScale, isShort } = useContentSize();
   const elevation = buildElevation(marking.layout, {
     width: contentWidth,
     format,
     variant: 'marking',
     currentIndex: marking.marks.length,
   });
+  const hasCheckmark = !isShort || textScale <= 1;
   // Yellow, since green would read as a PASS on a failing layout.
   const checkmark = (
     <View style={[styles.checkmark, { width: isShort ? 64 : 112 }]}>
@@ -40,17 +39,12 @@ export function MarkingFinish({ marking, nextSectionLabel, onBack }: MarkingFini
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {!isShort && <DrawingView drawing={elevation} ground="surface" />}
       <EmptyState
-        illustration={checkmark}
+        illustration={hasCheckmark && checkmark}
         title={marking.finishTitle}
         message={marking.finishMessage}
       >
         <TextButton icon="arrow-undo-outline" label="Back to the last mark" onPress={onBack} />
       </EmptyState>
-      {nextSectionLabel !== undefined && (
-        <Text variant="detailStrong" align="center">
-          {`Up next: ${nextSectionLabel}`}
-        </Text>
-      )}
     </ScrollView>
   );
 }

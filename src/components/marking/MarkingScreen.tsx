@@ -9,12 +9,12 @@ import { describeMarking, describePosition } from '@/lib/messages/describeMarkin
 
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { FailureBanner } from './FailureBanner';
 import { type MarkingAction, MarkingButtons } from './MarkingButtons';
 import { MarkingFinish } from './MarkingFinish';
 import { MarkingHeader } from './MarkingHeader';
 import { MarkView } from './MarkView';
 import { NothingToMark } from './NothingToMark';
+import { StatusBanner } from './StatusBanner';
 
 interface MarkingScreenProps {
   /** Must keep its identity between renders. */
@@ -63,11 +63,20 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
       primary={{ label: nextLabel, onPress: createStep(index + 1) }}
     />
   ) : (
-    <MarkingButtons
-      secondary={{ label: 'Mark again', onPress: createStep(0) }}
-      primary={finishAction}
-      hasEqualWidths
-    />
+    <>
+      {nextSection && (
+        <Text
+          variant="detailStrong"
+          align="center"
+          numberOfLines={1}
+        >{`Up next: ${nextSection.label}`}</Text>
+      )}
+      <MarkingButtons
+        secondary={{ label: 'Mark again', onPress: createStep(0) }}
+        primary={finishAction}
+        hasEqualWidths
+      />
+    </>
   );
 
   return (
@@ -77,20 +86,11 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
       header={<MarkingHeader title={title} label={subject.label} />}
       footer={footer}
     >
-      {marking.failureReason !== null && <FailureBanner reason={marking.failureReason} />}
-      {marking.passCaveat !== null && (
-        <Text variant="label" color="warningText" align="center">
-          {marking.passCaveat}
-        </Text>
-      )}
+      <StatusBanner marking={marking} />
       {mark ? (
         <MarkView marking={marking} mark={mark} index={index} />
       ) : (
-        <MarkingFinish
-          marking={marking}
-          nextSectionLabel={nextSection?.label}
-          onBack={createStep(markCount - 1)}
-        />
+        <MarkingFinish marking={marking} onBack={createStep(markCount - 1)} />
       )}
     </Screen>
   );
