@@ -11,7 +11,13 @@ import { buildRule, seedProject } from '../../support/jobBuilders';
 import { buildFlatInputs } from '../../support/layoutBuilders';
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
-import { enterText, pressControl, selectOption } from '../../support/userActions';
+import {
+  enterText,
+  focusField,
+  pressControl,
+  pressKeys,
+  selectOption,
+} from '../../support/userActions';
 
 async function openRules(initialServices) {
   const { services, database } = await openStores(initialServices);
@@ -108,6 +114,19 @@ describe('the rule editor', () => {
     await enterText('Maximum opening', '100');
 
     expect(screen.getByText(/100" is a wider opening than any built-in rule/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['4', 'Openings under 4" on all rails'],
+    ['100', 'Wider than any built-in rule'],
+  ])('summarizes a limit of %s above the keypad as "%s"', async (digits, summary) => {
+    await openRules();
+    await pressControl('New code rule');
+    await focusField('Maximum opening');
+
+    await pressKeys(...digits);
+
+    expect(screen.getByText(summary)).toBeOnTheScreen();
   });
 });
 
