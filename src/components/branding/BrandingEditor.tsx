@@ -34,8 +34,8 @@ export function BrandingEditor({ branding }: { branding: StoredBranding }) {
       footer={<Button label="Save branding" isBusy={isSaving} onPress={saveAndClose} />}
     >
       {!isPreviewPinned && preview}
-      <BrandingTextFields control={control} setFocus={setFocus} />
       <LogoCard branding={branding} onOpenSystemSettings={saveAndOpenSystemSettings} />
+      <BrandingTextFields control={control} setFocus={setFocus} />
     </Screen>
   );
 }

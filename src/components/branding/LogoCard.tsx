@@ -18,6 +18,8 @@ const FAILURE_MESSAGES: Record<LogoFailure, string> = {
   unreadable: 'That picture could not be read. Choose another, such as a PNG or a JPEG.',
 };
 
+const BUTTON_MIN_WIDTHS = [92, 92];
+
 interface LogoCardProps {
   branding: StoredBranding;
   onOpenSystemSettings: () => void;
@@ -57,19 +59,21 @@ export function LogoCard({ branding, onOpenSystemSettings }: LogoCardProps) {
         </Notice>
       )}
       {failure !== null && <Notice tone="error">{FAILURE_MESSAGES[failure]}</Notice>}
-      <FieldRow>
-        {failure === 'denied' && (
-          <Button label="Open Settings" variant="secondary" onPress={onOpenSystemSettings} />
-        )}
+      {failure === 'denied' && (
+        <Button label="Open Settings" variant="secondary" onPress={onOpenSystemSettings} />
+      )}
+      <FieldRow minWidths={BUTTON_MIN_WIDTHS}>
         <Button
-          label={logoDataUri === null ? 'Add logo' : 'Replace logo'}
+          label={logoDataUri === null ? 'Add logo' : 'Replace'}
+          accessibilityLabel={logoDataUri === null ? 'Add logo' : 'Replace logo'}
           variant="secondary"
           isBusy={isPicking}
           onPress={pickLogo}
         />
         {(logoDataUri !== null || isLogoMissing) && (
           <Button
-            label="Remove logo"
+            label="Remove"
+            accessibilityLabel="Remove logo"
             variant="secondary"
             isDisabled={isPicking}
             onPress={confirmRemoval}
