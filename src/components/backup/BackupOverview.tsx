@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useBackUp } from '@/hooks/useBackUp';
+import { useContentSize } from '@/hooks/useContentSize';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Button } from '../ui/Button';
@@ -18,6 +19,7 @@ interface BackupOverviewProps {
 
 export function BackupOverview({ refusal, isReading, onChooseFile }: BackupOverviewProps) {
   const { shareBackup, isPending: isBackingUp } = useBackUp();
+  const { isCompact } = useContentSize();
 
   return (
     <>
@@ -52,7 +54,7 @@ export function BackupOverview({ refusal, isReading, onChooseFile }: BackupOverv
         )}
         <Button
           label={isReading ? 'Checking the file…' : 'Choose a backup file'}
-          icon="folder-open-outline"
+          icon={isCompact ? undefined : 'folder-open-outline'}
           variant="secondary"
           isBusy={isReading}
           isDisabled={isBackingUp}

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { View } from 'react-native';
 
 import type { RestoreSummary } from '@/lib/backup/types';
 import { describeRestoreResult } from '@/lib/messages/describeRestore';
@@ -18,11 +19,14 @@ export function RestoreResult({ summary }: { summary: RestoreSummary }) {
       header={<ScreenHeader exit="back" />}
       footer={<Button label="Open Job Book" onPress={() => router.dismissTo('/job-book')} />}
     >
-      <EmptyState
-        illustration={<Icon name="checkmark-circle" size={72} color="passText" />}
-        title="Backup restored"
-        message={describeRestoreResult(summary)}
-      />
+      {/* The wrapper keeps EmptyState from growing and pushing the list down. */}
+      <View>
+        <EmptyState
+          illustration={<Icon name="checkmark-circle" size={72} color="passText" />}
+          title="Backup restored"
+          message={describeRestoreResult(summary)}
+        />
+      </View>
       <RestoreChanges title="What changed" summary={summary} />
     </Screen>
   );

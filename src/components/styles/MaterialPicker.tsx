@@ -56,6 +56,8 @@ const useStyles = createStylesHook(({ colors, borderWidth, minTouchSize, typeSca
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,
+    // At most four chips a row, so that a tablet does not leave the last one on a row of its own.
+    minWidth: '20%',
     minHeight: minTouchSize,
     flexDirection: 'row',
     alignItems: 'center',

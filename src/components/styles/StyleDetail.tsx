@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import { useQuickCalc } from '@/hooks/useQuickCalc';
 import { useSettings } from '@/hooks/useSettings';
 import type { BalusterStyle } from '@/lib/catalog/types';
@@ -22,12 +23,13 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { StyleProfile } from './StyleProfile';
 
-const PROFILE_HEIGHT = 190;
+const PROFILE_HEIGHTS = { regular: 190, short: 120 };
 
 export function StyleDetail({ style }: { style: BalusterStyle }) {
   const router = useRouter();
   const { units } = useSettings();
   const { applyChanges } = useQuickCalc();
+  const { isShort } = useContentSize();
   const { id, name, builtIn } = style;
   const traits = [MATERIAL_LABELS[style.material], PROFILE_LABELS[style.profile]];
 
@@ -61,7 +63,7 @@ export function StyleDetail({ style }: { style: BalusterStyle }) {
     >
       <EntryTitle name={name} detail={[...traits, builtIn ? 'Built in' : 'Custom'].join(' · ')} />
       <FigureCard figures={describeStyleFigures(style, units)}>
-        <StyleProfile style={style} height={PROFILE_HEIGHT} />
+        <StyleProfile style={style} height={PROFILE_HEIGHTS[isShort ? 'short' : 'regular']} />
       </FigureCard>
       {builtIn && (
         <Notice tone="warning">
