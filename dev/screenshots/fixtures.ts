@@ -63,6 +63,11 @@ function createMetricBackup(backup: Backup): Backup {
   return { ...backup, settings: { ...backup.settings, units: 'metric', paperSize: 'a4' } };
 }
 
+function createUnbrandedBackup(backup: Backup): Backup {
+  const branding = { companyName: '', licenseLine: '', contactLine: '', logoPngBase64: null };
+  return { ...backup, branding };
+}
+
 function transformSample(transform: (backup: Backup) => Backup): string {
   return serializeBackup(transform(parseBackup(SAMPLE_BACKUP_TEXT)));
 }
@@ -71,9 +76,11 @@ const FIXTURES = {
   empty: { locale: 'en-US' },
   sample: { locale: 'en-US', backupText: SAMPLE_BACKUP_TEXT },
   shortJobs: { locale: 'en-US', backupText: createSampleBackup(6, 4) },
+  longJob: { locale: 'en-US', backupText: createSampleBackup(1, 12) },
   noSections: { locale: 'en-US', backupText: createSampleBackup(1, 0) },
   longText: { locale: 'en-US', backupText: transformSample(createLongTextBackup) },
   invalidRuns: { locale: 'en-US', backupText: transformSample(createInvalidRunBackup) },
+  unbranded: { locale: 'en-US', backupText: transformSample(createUnbrandedBackup) },
   metric: { locale: 'en-AU', backupText: transformSample(createMetricBackup) },
 } satisfies Record<string, Fixture>;
 

@@ -1,5 +1,6 @@
 import type { Scene } from '../types';
 import { BACKUP_SCENES } from './backup';
+import { BRANDING_SCENES } from './branding';
 import { CATALOG_SCENES } from './catalog';
 import { EXPORT_SCENES } from './export';
 import { JOB_BOOK_SCENES } from './jobBook';
@@ -8,8 +9,10 @@ import { PROJECT_SCENES } from './project';
 import { QUICK_CALC_SCENES } from './quickCalc';
 import { SECTION_SCENES } from './section';
 import { SETTINGS_SCENES } from './settings';
+import { SHELL_SCENES } from './shell';
 
 export const ALL_SCENES: Scene[] = [
+  ...SHELL_SCENES,
   ...QUICK_CALC_SCENES,
   ...MARKING_SCENES,
   ...JOB_BOOK_SCENES,
@@ -18,6 +21,7 @@ export const ALL_SCENES: Scene[] = [
   ...EXPORT_SCENES,
   ...CATALOG_SCENES,
   ...SETTINGS_SCENES,
+  ...BRANDING_SCENES,
   ...BACKUP_SCENES,
 ];
 

@@ -1,4 +1,5 @@
-import { pressButton, selectOption } from '../steps';
+import { failFileWrites, stallFileWrites } from '../faults';
+import { pressButton, scrollTo, selectOption, waitForIdle, waitForText } from '../steps';
 import type { Scene, Step } from '../types';
 import { FAILING_PROJECT_ID, PROJECT_ID } from './sampleIds';
 
@@ -6,14 +7,6 @@ const EXPORT_PATH = `/projects/${PROJECT_ID}/export`;
 const openOptions = selectOption('Options');
 const waitForPreview: Step = (page) =>
   page.getByTitle('PDF preview').contentFrame().locator('.page').first().waitFor();
-const waitForHeader: Step = (page) =>
-  page
-    .getByTitle('PDF header preview')
-    .first()
-    .contentFrame()
-    .locator('svg:visible')
-    .first()
-    .waitFor();
 
 export const EXPORT_SCENES: Scene[] = [
   { name: 'export-preview', path: EXPORT_PATH, steps: [waitForPreview] },
@@ -25,6 +18,29 @@ export const EXPORT_SCENES: Scene[] = [
     steps: [openOptions, pressButton('Select none'), selectOption('Preview')],
   },
   { name: 'export-empty', path: EXPORT_PATH, fixture: 'noSections' },
-  { name: 'branding-empty', path: '/branding', fixture: 'empty', steps: [waitForHeader] },
-  { name: 'branding-filled', path: '/branding', steps: [waitForHeader] },
+  {
+    name: 'export-sections',
+    path: `/projects/${FAILING_PROJECT_ID}/export`,
+    steps: [openOptions, waitForIdle, scrollTo('bottom'), waitForIdle, scrollTo('bottom')],
+  },
+  {
+    name: 'export-long-text',
+    path: EXPORT_PATH,
+    fixture: 'longText',
+    steps: [openOptions, waitForIdle, scrollTo('bottom')],
+  },
+  { name: 'export-invalid', path: EXPORT_PATH, fixture: 'invalidRuns', steps: [waitForPreview] },
+  { name: 'export-unbranded', path: EXPORT_PATH, fixture: 'unbranded', steps: [waitForPreview] },
+  {
+    name: 'export-pending',
+    path: EXPORT_PATH,
+    hasSideEffects: true,
+    steps: [stallFileWrites, waitForPreview, pressButton('Share PDF')],
+  },
+  {
+    name: 'export-error-dialog',
+    path: EXPORT_PATH,
+    hasSideEffects: true,
+    steps: [failFileWrites, pressButton('Share PDF'), waitForText('Could not save')],
+  },
 ];
