@@ -22,7 +22,11 @@ export default function BackupScreen() {
   }
   return (
     <Screen presentation="stack" header={<ScreenHeader title="Back up and restore" exit="back" />}>
-      <BackupOverview refusal={state.refusal} isReading={isReading} onChooseFile={chooseFile} />
+      <BackupOverview
+        errorMessage={state.errorMessage}
+        isReading={isReading}
+        onChooseFile={chooseFile}
+      />
     </Screen>
   );
 }

@@ -7,11 +7,11 @@ import { useIsAppActive } from './useIsAppActive';
 /** Keeps the screen on while enabled and the app is in the foreground. Each caller has its own tag. */
 export function useKeepAwake(tag: 'worksite' | 'marking', isEnabled: boolean): void {
   const { keepAwake } = useServices();
-  const isHeld = useIsAppActive() && isEnabled;
+  const isActive = useIsAppActive() && isEnabled;
 
   useEffect(() => {
-    if (!isHeld) return;
+    if (!isActive) return;
     keepAwake.activate(tag);
     return () => keepAwake.deactivate(tag);
-  }, [isHeld, keepAwake, tag]);
+  }, [isActive, keepAwake, tag]);
 }

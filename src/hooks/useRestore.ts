@@ -13,7 +13,7 @@ import { useStores } from './useStores';
 import { useWrite } from './useWrite';
 
 type RestoreState =
-  | { stage: 'idle'; refusal?: string }
+  | { stage: 'idle'; errorMessage?: string }
   | { stage: 'review'; fileName: string; backup: Backup; summary: RestoreSummary }
   | { stage: 'finished'; summary: RestoreSummary };
 
@@ -43,7 +43,7 @@ export function useRestore() {
       const summary = await previewRestore(stores, backup);
       setState({ stage: 'review', fileName: file.name, backup, summary });
     } catch (error) {
-      setState({ stage: 'idle', refusal: describeReadError(error) });
+      setState({ stage: 'idle', errorMessage: describeReadError(error) });
     }
   }
 

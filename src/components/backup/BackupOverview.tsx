@@ -11,13 +11,13 @@ import { Text } from '../ui/Text';
 import { BackupStatus } from './BackupStatus';
 
 interface BackupOverviewProps {
-  /** Why the last chosen file was refused. */
-  refusal?: string;
+  /** Why the last chosen file was rejected. */
+  errorMessage?: string;
   isReading: boolean;
   onChooseFile: () => void;
 }
 
-export function BackupOverview({ refusal, isReading, onChooseFile }: BackupOverviewProps) {
+export function BackupOverview({ errorMessage, isReading, onChooseFile }: BackupOverviewProps) {
   const { shareBackup, isPending: isBackingUp } = useBackUp();
   const { isCompact } = useContentSize();
 
@@ -45,12 +45,12 @@ export function BackupOverview({ refusal, isReading, onChooseFile }: BackupOverv
         <Text role="heading" variant="heading">
           Restore from a backup
         </Text>
-        {refusal === undefined ? (
+        {errorMessage === undefined ? (
           <Text variant="detail" color="mutedText">
             Adds what is missing, and never deletes or overwrites. You see what will change first.
           </Text>
         ) : (
-          <Notice tone="error">{refusal}</Notice>
+          <Notice tone="error">{errorMessage}</Notice>
         )}
         <Button
           label={isReading ? 'Checking the file…' : 'Choose a backup file'}

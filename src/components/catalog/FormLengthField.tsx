@@ -33,7 +33,7 @@ export function FormLengthField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules: { deps: dependentNames } });
-  // A refused save focuses the first field that has an error, which scrolls it into view.
+  // An invalid submit focuses the first field that has an error, which scrolls it into view.
   useImperativeHandle(ref, () => ({ focus: () => keypadStore.getState().activateField(name) }));
 
   return (

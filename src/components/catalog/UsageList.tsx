@@ -36,8 +36,8 @@ export function UsageList({ name, ...reference }: CatalogReference & { name: str
     );
   }
 
-  const blockers = formatCount(usages.length, 'section uses', 'sections use');
-  const remedy = `Open a section to give it another ${RECORD_NOUNS[reference.recordType]}.`;
+  const usageText = formatCount(usages.length, 'section uses', 'sections use');
+  const instruction = `Open a section to give it another ${RECORD_NOUNS[reference.recordType]}.`;
   return (
     <FlashList
       data={usages}
@@ -45,7 +45,7 @@ export function UsageList({ name, ...reference }: CatalogReference & { name: str
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.notice}>
-          <Notice tone="warning">{`“${name}” cannot be deleted while ${blockers} it. ${remedy}`}</Notice>
+          <Notice tone="warning">{`“${name}” cannot be deleted while ${usageText} it. ${instruction}`}</Notice>
         </View>
       }
       renderItem={({ item }) => (

@@ -11,7 +11,7 @@ import { UsageRow } from './UsageRow';
 
 const MAX_ROW_COUNT = 3;
 
-/** The first sections that use a custom style or rule, and the way to the rest. */
+/** The first sections that use a custom style or rule, and a link to the full list. */
 export function UsageSummary({ recordType, id }: CatalogReference) {
   const router = useRouter();
   const { data: usages, isError, refetch } = useSectionUsages({ recordType, id });

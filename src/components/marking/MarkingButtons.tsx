@@ -24,7 +24,7 @@ interface MarkingButtonsProps {
   hasEqualWidths?: boolean;
 }
 
-/** Sized for a gloved knuckle. */
+/** The touch targets are sized for work gloves. */
 export function MarkingButtons({
   secondary,
   primary,

@@ -34,7 +34,8 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
   useSaveMarkingPosition(subject.sectionId, marking, index);
   useKeepAwake('marking', markCount > 0);
 
-  const createStep = (nextIndex: number) => () => runUnlessLocked(() => goToIndex(nextIndex));
+  const createStepHandler = (nextIndex: number) => () =>
+    runUnlessLocked(() => goToIndex(nextIndex));
   const startNextSection = () =>
     runUnlessLocked(() => {
       nextSection?.onSelect();
@@ -59,8 +60,8 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
   const nextLabel = index + 1 < markCount ? 'Next mark' : 'Finish';
   const footer = mark ? (
     <MarkingButtons
-      secondary={{ label: 'Back', isDisabled: index === 0, onPress: createStep(index - 1) }}
-      primary={{ label: nextLabel, onPress: createStep(index + 1) }}
+      secondary={{ label: 'Back', isDisabled: index === 0, onPress: createStepHandler(index - 1) }}
+      primary={{ label: nextLabel, onPress: createStepHandler(index + 1) }}
     />
   ) : (
     <>
@@ -72,7 +73,7 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
         >{`Up next: ${nextSection.label}`}</Text>
       )}
       <MarkingButtons
-        secondary={{ label: 'Mark again', onPress: createStep(0) }}
+        secondary={{ label: 'Mark again', onPress: createStepHandler(0) }}
         primary={finishAction}
         hasEqualWidths
       />
@@ -90,7 +91,7 @@ export function MarkingScreen({ subject, indexParam, nextSection, onDone }: Mark
       {mark ? (
         <MarkView marking={marking} mark={mark} index={index} />
       ) : (
-        <MarkingFinish marking={marking} onBack={createStep(markCount - 1)} />
+        <MarkingFinish marking={marking} onBack={createStepHandler(markCount - 1)} />
       )}
     </Screen>
   );

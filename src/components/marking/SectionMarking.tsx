@@ -25,7 +25,7 @@ export function SectionMarking({ initialSection, indexParam }: SectionMarkingPro
   const sections = useProjectWithSections(projectId).data?.sections;
   const next = sections?.find(({ sortOrder }) => sortOrder > section.sortOrder);
 
-  /** The section screen below follows, so that Close and Android's back button land on `nextSection`. */
+  /** Also updates the section route below this one, so that going back opens `nextSection`. */
   function selectSection(nextSection: Section) {
     setSection(nextSection);
     const routeBelow = navigation.getState()?.routes.at(-2);

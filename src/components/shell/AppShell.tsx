@@ -13,7 +13,7 @@ import { DisclaimerSheet } from './DisclaimerSheet';
 import { ErrorScreen } from './ErrorScreen';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
 
-/** Keeps the splash screen up until the app can run, then shows its children or what went wrong. */
+/** Keeps the splash screen up until the app can run, then shows its children or the error. */
 export function AppShell({ children }: PropsWithChildren) {
   const { SystemBars, hideSplashScreen } = useServices();
   const { colors, barContentStyle } = useTheme();

@@ -13,7 +13,7 @@ interface ErrorScreenProps {
   onRetry: () => void;
 }
 
-/** Needs only the theme, so it can stand in for the whole app. */
+/** Needs only the theme, so it can render without the navigator and the app's data. */
 export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps) {
   const styles = useStyles();
   return (

@@ -21,9 +21,9 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const route = state.routes[state.index];
-  // The keypad hides the bar through this option.
-  const screenStyle = route && descriptors[route.key]?.options.tabBarStyle;
-  if (screenStyle) return null;
+  // Only the keypad sets `tabBarStyle`, and only to hide the bar.
+  const isHidden = route !== undefined && Boolean(descriptors[route.key]?.options.tabBarStyle);
+  if (isHidden) return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -31,7 +31,11 @@ export function StyleDetail({ style }: { style: BalusterStyle }) {
   const { applyChanges } = useQuickCalc();
   const { isShort } = useContentSize();
   const { id, name, builtIn } = style;
-  const traits = [MATERIAL_LABELS[style.material], PROFILE_LABELS[style.profile]];
+  const detail = [
+    MATERIAL_LABELS[style.material],
+    PROFILE_LABELS[style.profile],
+    builtIn ? 'Built in' : 'Custom',
+  ].join(' · ');
 
   const openEditor = (params: { styleId: string } | { sourceId: string }) =>
     router.navigate({ pathname: '/edit/style', params });
@@ -61,7 +65,7 @@ export function StyleDetail({ style }: { style: BalusterStyle }) {
         <Button label="Use in Quick Calc" icon="calculator-outline" onPress={openInQuickCalc} />
       }
     >
-      <EntryTitle name={name} detail={[...traits, builtIn ? 'Built in' : 'Custom'].join(' · ')} />
+      <EntryTitle name={name} detail={detail} />
       <FigureCard figures={describeStyleFigures(style, units)}>
         <StyleProfile style={style} height={PROFILE_HEIGHTS[isShort ? 'short' : 'regular']} />
       </FigureCard>
