@@ -52,7 +52,7 @@ describe('text', () => {
     expect(screen.queryByLabelText('Company name')).toBeNull();
   });
 
-  test('text over its limit is refused beside the field', async () => {
+  test('text over its limit is rejected beside the field', async () => {
     const { database } = await openBranding();
     await enterText('Company name', 'x'.repeat(81));
 
@@ -87,7 +87,7 @@ describe('text', () => {
 });
 
 describe('logo', () => {
-  test('an added logo joins the unsaved text in the preview', async () => {
+  test('the preview shows an added logo with the unsaved text', async () => {
     const { services } = await openBranding();
     services.logoPicker.pickLogo.mockResolvedValue({ status: 'picked', pngBase64: LOGO_BASE64 });
     await enterText('Company name', 'Sample Railing Co.');

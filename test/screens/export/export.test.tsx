@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { readBranding, replaceLogo, updateBranding } from '@/lib/database/branding';
 import { DISCLAIMER } from '@/lib/messages/disclaimer';
 
+import { createMetricServices } from '../../support/catalogActions';
 import { createFakeServices } from '../../support/fakeServices';
 import { LOGO_BASE64, seedProject } from '../../support/jobBuilders';
 import { buildFlatInputs } from '../../support/layoutBuilders';
@@ -132,8 +133,7 @@ describe('choices', () => {
   });
 
   test("the paper first follows the phone's region", async () => {
-    const getRegion = () => ({ regionCode: 'AU', isMetric: true });
-    const { services } = await openExport({ services: createFakeServices({ getRegion }) });
+    const { services } = await openExport({ services: createMetricServices() });
 
     await pressControl('Print');
 

@@ -17,7 +17,7 @@ import {
 const STEPS = { riseMm: 190.5, treadMm: 254, nosingMm: 31.75 };
 
 describe('stepping', () => {
-  test('Start marking opens the first mark, with no way back', async () => {
+  test('Start marking opens the first mark, with Back disabled', async () => {
     await openQuickCalcMark('Start marking');
 
     expectMark('Mark 1 of 13', '4 1/2"');
@@ -157,7 +157,7 @@ describe('the finish', () => {
     expect(screen.getByText('Side')).toBeOnTheScreen();
   });
 
-  test('Close after Next section lands on that section', async () => {
+  test('Close after Next section opens that section', async () => {
     const getUrl = ({ sectionId }) => `/sections/${sectionId}`;
     const { sections } = await renderWithProject(getUrl, twoSections);
     await pressControl(/^Mark 13: /);

@@ -141,7 +141,7 @@ describe('a custom rule', () => {
     expect((await readCatalog(database)).rules).toContainEqual(rule);
   });
 
-  test('that is the default hands over to the region’s rule when deleted', async () => {
+  test('that is the default is replaced by the region’s rule when deleted', async () => {
     await openCustomRule();
     await pressControl('Delete this code rule');
     expect(screen.getByText(/It is your default/)).toBeOnTheScreen();

@@ -44,7 +44,7 @@ test('acceptance check 11: Delete all data empties every table and keeps the bui
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });
 
-test('the confirmation names what goes, with counts', async () => {
+test('the confirmation lists what is deleted, with counts', async () => {
   await requestDeletion();
 
   const message = screen.getByText(/It cannot be undone/);

@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { replaceLastBackup } from '@/lib/database/lastBackup';
 import { STORAGE_KEYS } from '@/lib/storage/keys';
 
+import { createMetricServices } from '../../support/catalogActions';
 import { createFakeServices } from '../../support/fakeServices';
 import { dumpTables, seedJobBook } from '../../support/jobBuilders';
 import { openStores } from '../../support/openStores';
@@ -18,9 +19,7 @@ async function selectFromQuickCalc(optionName) {
 }
 
 test('a metric region starts in metric, with no precision to choose', async () => {
-  await renderSettings(
-    createFakeServices({ getRegion: () => ({ regionCode: 'AU', isMetric: true }) }),
-  );
+  await renderSettings(createMetricServices());
 
   expect(await screen.findByRole('radio', { name: 'Metric' })).toBeChecked();
   expect(screen.queryByText('Precision')).toBeNull();

@@ -65,7 +65,7 @@ describe('deleting', () => {
     expect(screen.getByText('Bay D')).toBeOnTheScreen();
   });
 
-  test('an unused style leaves the list', async () => {
+  test('an unused style is removed from the list', async () => {
     await openCustomStyle();
 
     await deleteOpenStyle();
@@ -135,7 +135,7 @@ describe('editing', () => {
     expect((await readCatalog(database)).styles).toContainEqual(style);
   });
 
-  test('saves a rename without a question', async () => {
+  test('saves a rename without a confirmation', async () => {
     await openCustomStyle([{}]);
     await pressControl('Edit style');
     await enterText('Style name', 'Shop fir');

@@ -70,7 +70,7 @@ describe('a built-in style', () => {
     expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
   });
 
-  test('goes into Quick Calc', async () => {
+  test('can be used in Quick Calc', async () => {
     await openScreen('/styles');
     await pressControl(/Iron square 1\/2"/);
 
@@ -161,7 +161,7 @@ describe('the style editor', () => {
     expect(screen.getByLabelText('Style name')).toHaveDisplayValue('Shop oak');
   });
 
-  test('keeps the form when the phone is full', async () => {
+  test('keeps the form when the disk is full', async () => {
     const { services, database } = await openStores();
     const { id } = await createStyle(database, buildStyle());
     await renderApp({ services, initialUrl: `/edit/style?styleId=${id}` });

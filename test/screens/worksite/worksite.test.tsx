@@ -37,7 +37,7 @@ test('the brightness is full until Worksite Mode is turned off', async () => {
 });
 
 test.each(['inactive', 'background'])(
-  'the %s state releases the screen and the brightness',
+  'the %s state releases the wake lock and restores the brightness',
   async (status) => {
     const { services } = await renderInWorksiteMode();
 
@@ -48,7 +48,7 @@ test.each(['inactive', 'background'])(
   },
 );
 
-test('returning to the foreground takes the screen and the brightness again', async () => {
+test('returning to the foreground acquires the wake lock and maximizes the brightness', async () => {
   const { services } = await renderInWorksiteMode();
   await changeAppState('background');
 
@@ -128,7 +128,7 @@ describe('marking in Worksite Mode', () => {
     return services;
   }
 
-  test('closing marking leaves the screen held by Worksite Mode', async () => {
+  test('closing marking keeps the wake lock of Worksite Mode', async () => {
     const services = await startMarking();
     expect(getActiveTags(services)).toEqual(['marking', 'worksite']);
 
@@ -137,7 +137,7 @@ describe('marking in Worksite Mode', () => {
     expect(getActiveTags(services)).toEqual(['worksite']);
   });
 
-  test('the background releases both tags and the foreground takes both', async () => {
+  test('the background releases both tags and the foreground acquires both', async () => {
     const services = await startMarking();
 
     await changeAppState('background');
