@@ -1,6 +1,6 @@
 import { describePending, type PendingEvaluation } from '@/lib/draft/describePending';
 import type { DetailsField } from '@/lib/draft/evaluateDetails';
-import { getFormField } from '@/lib/draft/getFormField';
+import { isKeypadField } from '@/lib/draft/isKeypadField';
 import type { SectionFields } from '@/lib/jobs/types';
 import { useKeypadStore } from '@/providers/KeypadProvider';
 
@@ -18,8 +18,7 @@ export function useSubmitSection(form: SectionForm) {
 
   function showLayoutError(evaluation: PendingEvaluation) {
     form.flagEmptyFields();
-    const field = getFormField(editor.draft, evaluation.field);
-    if (field) activateField(field);
+    if (isKeypadField(evaluation.field)) activateField(evaluation.field);
     else if (evaluation.state === 'invalid') {
       showMessage(describePending(evaluation), evaluation.errors[evaluation.field]);
     }

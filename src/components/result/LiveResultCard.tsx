@@ -6,7 +6,7 @@ import { useResultFeedback } from '@/hooks/useResultFeedback';
 import { useRetainedHeight } from '@/hooks/useRetainedHeight';
 import { useSettings } from '@/hooks/useSettings';
 import { getAdjustableCount } from '@/lib/draft/getAdjustableCount';
-import { getFormField } from '@/lib/draft/getFormField';
+import { isKeypadField } from '@/lib/draft/isKeypadField';
 import type { LayoutField } from '@/lib/layout/errors';
 import { describeResult } from '@/lib/messages/describeResult';
 import { BLOCK_GAP } from '@/lib/theme/metrics';
@@ -33,8 +33,7 @@ export function LiveResultCard({ editor }: { editor: LayoutEditor }) {
     applyChanges({ overrideCount: nextCount === automaticCount ? null : nextCount });
 
   function activateFormField(field: LayoutField) {
-    const name = getFormField(draft, field);
-    if (name) keypadStore.getState().activateField(name);
+    if (isKeypadField(field)) keypadStore.getState().activateField(field);
   }
 
   const stepper = (

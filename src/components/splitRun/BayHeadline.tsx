@@ -1,7 +1,6 @@
 import { useSettings } from '@/hooks/useSettings';
 import type { SplitForm } from '@/hooks/useSplitForm';
 import { describePending } from '@/lib/draft/describePending';
-import { describePendingSplit } from '@/lib/draft/evaluateSplitDraft';
 import { describeResult } from '@/lib/messages/describeResult';
 import { formatCount } from '@/lib/messages/formatCount';
 
@@ -19,7 +18,7 @@ export function BayHeadline({ form }: { form: SplitForm }) {
     return (
       <ResultHeadline
         badge={<PendingBadge isInvalid={evaluation.state === 'invalid'} />}
-        title={describePendingSplit(evaluation)}
+        title={describePending(evaluation)}
         detail="Bays and post marks follow"
       />
     );

@@ -1,5 +1,5 @@
 import { useSettings } from '@/hooks/useSettings';
-import { describePendingSplit } from '@/lib/draft/evaluateSplitDraft';
+import { describePending } from '@/lib/draft/describePending';
 import { describeSplit } from '@/lib/messages/describeSplit';
 import type { SplitPlan } from '@/lib/split/planSplit';
 
@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 export function KeypadSplit({ evaluation }: Pick<SplitPlan, 'evaluation'>) {
   const format = useSettings();
   if (evaluation.state !== 'valid') {
-    return <Text color="cardMutedText">{describePendingSplit(evaluation)}</Text>;
+    return <Text color="cardMutedText">{describePending(evaluation)}</Text>;
   }
   return (
     <Text variant="bodyStrong" color="cardText">

@@ -31,7 +31,7 @@ export function evaluateDraft(
   const evaluation = evaluateSpec(spec, catalog);
   if (evaluation.ok) return { state: 'valid', spec, layout: evaluation.layout };
 
-  const field = getFormField(draft, evaluation.error.field) ?? evaluation.error.field;
+  const field = getFormField(draft, evaluation.error.field);
   const errors = { [field]: describeLayoutError(evaluation.error, format) };
   return { state: 'invalid', field, errors };
 }

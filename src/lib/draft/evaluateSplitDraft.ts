@@ -8,8 +8,6 @@ import { describePending } from './describePending';
 import type { LayoutDraft } from './layoutDraft';
 import type { SplitDraft } from './splitDraft';
 
-export { describePending as describePendingSplit };
-
 type SplitDraftField = SplitField | 'rise' | 'tread';
 
 export type PendingSplit = {

@@ -1,9 +1,8 @@
 import type { LayoutField } from '../layout/errors';
 import type { LayoutDraft } from './layoutDraft';
 
-/** The keypad field of the layout form that shows the error of `field`, or null when none does. */
-export function getFormField(draft: LayoutDraft, field: LayoutField): LayoutField | null {
-  if (field === 'count' || field === 'codeRule') return null;
+/** The field that shows the error of `field`. A style's width has no field of its own. */
+export function getFormField(draft: LayoutDraft, field: LayoutField): LayoutField {
   const isStyleWidth = field === 'balusterWidth' && draft.styleId !== null;
   if (!isStyleWidth) return field;
   return draft.kind === 'treads' ? 'tread' : 'runLength';

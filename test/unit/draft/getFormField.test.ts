@@ -7,7 +7,6 @@ test.each([
   ['balusterWidth', { kind: 'flat' }, 'runLength'],
   ['balusterWidth', { kind: 'treads' }, 'tread'],
   ['angle', { kind: 'rake' }, 'angle'],
-  ['count', {}, null],
 ] as const)('the error of %s with %j is shown by %s', (field, changes, expected) => {
   const draft = { ...createDefaultDraft(DEFAULT_RULE_ID), ...changes };
   expect(getFormField(draft, field)).toBe(expected);
