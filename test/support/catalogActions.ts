@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from './fakeServices';
 import { pressControl } from './userActions';
-
-export function createMetricServices() {
-  return createFakeServices({ getRegion: () => ({ regionCode: 'AU', isMetric: true }) });
-}
 
 export async function saveAndRecalculate(saveLabel) {
   await pressControl(saveLabel);

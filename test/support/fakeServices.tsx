@@ -99,3 +99,8 @@ export type FakeServices = ReturnType<typeof createDefaultServices>;
 export function createFakeServices(overrides: Partial<Services> = {}): FakeServices {
   return Object.assign(createDefaultServices(), overrides);
 }
+
+/** A phone in Australia. */
+export function createMetricServices() {
+  return createFakeServices({ getRegion: () => ({ regionCode: 'AU', isMetric: true }) });
+}

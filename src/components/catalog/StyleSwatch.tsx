@@ -10,7 +10,7 @@ export function StyleSwatch({ style }: { style: BalusterStyle }) {
   const drawing = useMemo(() => buildCrossSection(style, TILE_SIZE), [style]);
   return (
     <Tile>
-      <DrawingView drawing={drawing} ground="surface" material={style.material} />
+      <DrawingView drawing={drawing} background="surface" material={style.material} />
     </Tile>
   );
 }

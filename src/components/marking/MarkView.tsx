@@ -53,7 +53,7 @@ export function MarkView({ marking, mark, index }: MarkViewProps) {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {hasElevation && <DrawingView drawing={elevation} ground="surface" />}
+      {hasElevation && <DrawingView drawing={elevation} background="surface" />}
       <View style={styles.reading}>
         <MarkFigure text={mark.text} marks={marks} />
         <Text
@@ -70,7 +70,7 @@ export function MarkView({ marking, mark, index }: MarkViewProps) {
         )}
       </View>
       <View style={styles.tape}>
-        <DrawingView drawing={tape} ground="surface" />
+        <DrawingView drawing={tape} background="surface" />
       </View>
       <AdjacentMarks marks={marks} index={index} />
       {[treadNotice, stepNotice].filter(Boolean).map((notice) => (

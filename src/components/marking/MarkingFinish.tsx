@@ -37,7 +37,7 @@ export function MarkingFinish({ marking, onBack }: MarkingFinishProps) {
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {!isShort && <DrawingView drawing={elevation} ground="surface" />}
+      {!isShort && <DrawingView drawing={elevation} background="surface" />}
       <EmptyState
         illustration={hasCheckmark && checkmark}
         title={marking.finishTitle}

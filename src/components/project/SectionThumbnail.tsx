@@ -25,7 +25,7 @@ export function SectionThumbnail({ layout }: { layout: EvaluatedLayout | null })
   return (
     <View style={styles.tile}>
       {drawing ? (
-        <DrawingView drawing={drawing} ground="card" material={layout?.style?.material} />
+        <DrawingView drawing={drawing} background="card" material={layout?.style?.material} />
       ) : (
         <Icon name="help" size={24} color="cardMutedText" />
       )}

@@ -9,7 +9,7 @@ import type { SectionInputs } from '@/lib/layout/inputs';
 import { describeRun } from '@/lib/messages/describeRun';
 import { formatCount } from '@/lib/messages/formatCount';
 import { SPACING } from '@/lib/theme/metrics';
-import type { DrawingGround } from '@/lib/theme/types';
+import type { DrawingBackground } from '@/lib/theme/types';
 import { useTheme } from '@/providers/ThemeProvider';
 
 import { DrawingView } from '../ui/DrawingView';
@@ -34,7 +34,7 @@ export function Elevation({ layout: latestLayout }: { layout: EvaluatedLayout })
   return (
     <DrawingView
       drawing={drawing}
-      ground="card"
+      background="card"
       material={layout.style?.material}
       accessibilityLabel={`Drawing of ${balusters}, ${describeRun(layout, format)}`}
     />
@@ -44,15 +44,15 @@ export function Elevation({ layout: latestLayout }: { layout: EvaluatedLayout })
 interface RailIllustrationProps {
   kind?: SectionInputs['kind'];
   width: number;
-  ground?: DrawingGround;
+  background?: DrawingBackground;
 }
 
 export function RailIllustration({
   kind = 'flat',
   width,
-  ground = 'surface',
+  background = 'surface',
 }: RailIllustrationProps) {
   const format = useSettings();
   const drawing = useMemo(() => buildIllustration(kind, { width, format }), [kind, width, format]);
-  return <DrawingView drawing={drawing} ground={ground} />;
+  return <DrawingView drawing={drawing} background={background} />;
 }

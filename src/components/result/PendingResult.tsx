@@ -47,7 +47,7 @@ export function PendingResult({
           detail={detail}
         />
         <View style={isInvalid ? styles.invalidDrawing : styles.emptyDrawing}>
-          <RailIllustration kind={kind} width={width} ground="card" />
+          <RailIllustration kind={kind} width={width} background="card" />
         </View>
       </Touchable>
       <FigureRow count={stepper} figures={labels.map((label) => ({ label, value: '–' }))} />

@@ -17,7 +17,7 @@ export function RuleCard({ rule }: { rule: CodeRule }) {
     <FigureCard figures={describeRuleFigures(rule, units)}>
       <DrawingView
         drawing={buildSphereTest(limit, width)}
-        ground="card"
+        background="card"
         accessibilityLabel={`Drawing of a ${limit} ball that cannot pass between two balusters`}
       />
     </FigureCard>

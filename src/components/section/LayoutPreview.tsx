@@ -24,7 +24,7 @@ export function LayoutPreview({ layout }: { layout: EvaluatedLayout }) {
 
   return (
     <Card variant="result" accessible style={styles.card}>
-      <DrawingView drawing={drawing} ground="card" material={style?.material} />
+      <DrawingView drawing={drawing} background="card" material={style?.material} />
       <View style={styles.text}>
         <View style={styles.headline}>
           <Text variant="heading" color="cardText">

@@ -58,7 +58,7 @@ export function SplitResultCard({ form }: { form: SplitForm }) {
       <View style={!result && styles.illustration}>
         <DrawingView
           drawing={drawing}
-          ground="card"
+          background="card"
           accessibilityLabel={description ? `Drawing of ${description.summary}` : undefined}
         />
       </View>

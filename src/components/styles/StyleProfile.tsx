@@ -13,7 +13,7 @@ export function StyleProfile({ style, height }: { style: StyleFields; height: nu
   return (
     <DrawingView
       drawing={buildStyleProfile(style, { width, height, units })}
-      ground="card"
+      background="card"
       material={style.material}
       accessibilityLabel={`Profile drawing: ${describeStyle(style, units)}`}
     />

@@ -4,13 +4,13 @@ import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import type { Material } from '@/lib/catalog/types';
 import type { Drawing, Shape } from '@/lib/drawing/shapes';
-import type { DrawingGround } from '@/lib/theme/types';
+import type { DrawingBackground } from '@/lib/theme/types';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 import { useTheme } from '@/providers/ThemeProvider';
 
 interface DrawingViewProps {
   drawing: Drawing;
-  ground: DrawingGround;
+  background: DrawingBackground;
   /** Colours the balusters. */
   material?: Material;
   /** Without one the drawing is decorative, and hidden from screen readers. */
@@ -41,11 +41,11 @@ function renderShape(shape: Shape, color: string, key: number) {
 
 export const DrawingView = memo(function DrawingView({
   drawing,
-  ground,
+  background,
   material = 'wood',
   accessibilityLabel,
 }: DrawingViewProps) {
-  const { palette, materials } = useTheme().drawing[ground];
+  const { palette, materials } = useTheme().drawing[background];
   const colors = { ...palette, baluster: materials[material] };
   const isDecorative = accessibilityLabel === undefined;
 

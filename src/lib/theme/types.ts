@@ -50,7 +50,7 @@ export interface ThemeColors {
 export type ColorRole = keyof ThemeColors;
 
 /** The background of a drawing: the result card, or the screen and its surfaces. */
-export type DrawingGround = 'card' | 'surface';
+export type DrawingBackground = 'card' | 'surface';
 
 export interface DrawingColors {
   palette: Palette;
@@ -59,7 +59,7 @@ export interface DrawingColors {
 
 export interface Theme {
   colors: ThemeColors;
-  drawing: Record<DrawingGround, DrawingColors>;
+  drawing: Record<DrawingBackground, DrawingColors>;
   borderWidth: number;
   /** Outline of filled controls, which only the high-contrast theme has. */
   outlineWidth: number;

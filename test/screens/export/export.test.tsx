@@ -3,8 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { readBranding, replaceLogo, updateBranding } from '@/lib/database/branding';
 import { DISCLAIMER } from '@/lib/messages/disclaimer';
 
-import { createMetricServices } from '../../support/catalogActions';
-import { createFakeServices } from '../../support/fakeServices';
+import { createFakeServices, createMetricServices } from '../../support/fakeServices';
 import { LOGO_BASE64, seedProject } from '../../support/jobBuilders';
 import { buildFlatInputs } from '../../support/layoutBuilders';
 import { openStores } from '../../support/openStores';

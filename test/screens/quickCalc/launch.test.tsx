@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../support/fakeServices';
+import { createFakeServices, createMetricServices } from '../../support/fakeServices';
 import { renderApp } from '../../support/renderApp';
 import { enterText, focusField, pressControl } from '../../support/userActions';
 
@@ -53,8 +53,7 @@ describe('Quick Calc', () => {
   });
 
   test('starts with the units and the rule of the region', async () => {
-    const getRegion = () => ({ regionCode: 'AU', isMetric: true });
-    await renderApp({ services: createFakeServices({ getRegion }) });
+    await renderApp({ services: createMetricServices() });
 
     await focusField('Run length');
 

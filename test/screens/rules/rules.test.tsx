@@ -6,7 +6,8 @@ import { createRule } from '@/lib/database/customRules';
 import { readSection } from '@/lib/database/sections';
 import { updateSettings } from '@/lib/database/settings';
 
-import { createMetricServices, saveAndRecalculate } from '../../support/catalogActions';
+import { saveAndRecalculate } from '../../support/catalogActions';
+import { createMetricServices } from '../../support/fakeServices';
 import { buildRule, seedProject } from '../../support/jobBuilders';
 import { buildFlatInputs } from '../../support/layoutBuilders';
 import { openStores } from '../../support/openStores';

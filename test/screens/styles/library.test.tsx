@@ -4,7 +4,7 @@ import { BUILT_IN_STYLES } from '@/lib/catalog/builtInCatalog';
 import { readCatalog } from '@/lib/database/catalog';
 import { createStyle } from '@/lib/database/customStyles';
 
-import { createMetricServices } from '../../support/catalogActions';
+import { createMetricServices } from '../../support/fakeServices';
 import { buildStyle } from '../../support/jobBuilders';
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';

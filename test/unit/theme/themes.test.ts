@@ -58,10 +58,12 @@ describe.each([
 
   test.each(['card', 'surface'])(
     `drawn text on a %s has a contrast of at least ${minRatio}`,
-    (ground) => {
-      const { palette } = drawing[ground];
+    (background) => {
+      const { palette } = drawing[background];
 
-      expect(getContrastRatio(palette.dimension, colors[ground])).toBeGreaterThanOrEqual(minRatio);
+      expect(getContrastRatio(palette.dimension, colors[background])).toBeGreaterThanOrEqual(
+        minRatio,
+      );
       expect(getContrastRatio(palette.tapeInk, palette.tape)).toBeGreaterThanOrEqual(minRatio);
     },
   );
