@@ -50,7 +50,7 @@ export function RuleFormFields({ control }: { control: Control<RuleDraft, unknow
         name="maxOpeningMm"
         nextName={coversStairs ? 'triangleLimitMm' : undefined}
         label="Maximum opening"
-        placeholder="Tap to enter"
+        prompt="Tap to enter"
         hint="Every gap must be under this. A gap of exactly this size fails."
       />
       {looseLimitNotice !== null && <Notice tone="warning">{looseLimitNotice}</Notice>}

@@ -25,7 +25,7 @@ export function SplitFields({ form }: { form: SplitForm }) {
         name="overallLength"
         nextName="postWidth"
         label="Overall length"
-        placeholder="Tap to enter"
+        prompt="Tap to enter"
         hint="Outside of post to outside of post"
         value={draft.overallLength}
         error={errors.overallLength}
@@ -52,7 +52,7 @@ export function SplitFields({ form }: { form: SplitForm }) {
           name="maxOpening"
           nextName={isRake ? slopeField : undefined}
           label="Longest opening"
-          placeholder="Tap to enter"
+          prompt="Tap to enter"
           hint={isRake ? 'Between posts, on the slope' : 'Clear, between posts'}
           value={draft.maxOpening}
           error={errors.maxOpening}
