@@ -31,7 +31,7 @@ export function describeMarking(subject: MarkingSubject, format: LengthFormat): 
   const treadCount = inputs.kind === 'treads' ? inputs.treadCount : 0;
   const finishSentences = [
     inputs.kind !== 'treads' && 'Mark again for the second rail.',
-    treadCount > 1 && `Repeat them on each of the ${treadCount} treads.`,
+    treadCount > 1 && `Repeat on each of the ${treadCount} treads.`,
     quantity > 1 && `This job has ${quantity} of this section.`,
   ];
 
@@ -42,9 +42,14 @@ export function describeMarking(subject: MarkingSubject, format: LengthFormat): 
     failureReason: status === 'fail' ? reason : null,
     passCaveat: describePassCaveat(layout, format),
     treadNotice: treadCount > 1 ? `Same marks on all ${treadCount} treads` : null,
-    finishTitle: markCount === 1 ? 'Mark made' : `All ${markCount} marks made`,
+    finishTitle: describeFinishTitle(markCount),
     finishMessage: finishSentences.filter(Boolean).join(' '),
   };
+}
+
+function describeFinishTitle(markCount: number): string {
+  if (markCount === 1) return 'Mark made';
+  return markCount === 2 ? 'Both marks made' : `All ${markCount} marks made`;
 }
 
 export function describePosition(index: number, markCount: number): string {
