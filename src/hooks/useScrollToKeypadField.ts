@@ -20,8 +20,8 @@ export function useScrollToKeypadField() {
     if (!field || !contentRef.current || viewport.current.height === 0) return;
 
     field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      // A negative margin centers a field that is taller than the viewport.
-      const margin = Math.min(BLOCK_GAP, (viewport.current.height - height) / 2);
+      // A field that is taller than the viewport is aligned at its top, where its label and value are.
+      const margin = Math.min(BLOCK_GAP, Math.max(0, (viewport.current.height - height) / 2));
       const minOffset = top + height + margin - viewport.current.height;
       const maxOffset = top - margin;
       const offset = Math.min(Math.max(viewport.current.offset, minOffset), maxOffset);

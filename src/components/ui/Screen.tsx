@@ -51,7 +51,7 @@ function ScreenLayout({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isKeypadOpen = useIsKeypadOpen();
-  const { isShort } = useContentSize();
+  const isDense = useContentSize().isShort && isKeypadOpen;
   const [footerHeight, setFooterHeight] = useState(0);
 
   // An iOS modal is a sheet that starts below the status bar; the tab bar covers the bottom inset.
@@ -61,7 +61,7 @@ function ScreenLayout({
   return (
     <View style={[styles.screen, { paddingTop: topInset, paddingBottom: bottomInset }]}>
       <View style={styles.column}>
-        {!(isShort && isKeypadOpen) && header}
+        {!isDense && header}
         <View style={styles.body}>
           {isScrollable ? (
             <ScreenScrollView footerHeight={footerHeight}>{children}</ScreenScrollView>
@@ -73,7 +73,7 @@ function ScreenLayout({
         {footer ? (
           <KeyboardStickyView offset={{ opened: bottomInset }}>
             <View
-              style={styles.footer}
+              style={[styles.footer, isDense && styles.denseFooter]}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}
@@ -97,4 +97,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: BLOCK_GAP,
     backgroundColor: colors.background,
   },
+  denseFooter: { paddingVertical: SPACING.xs },
 }));
