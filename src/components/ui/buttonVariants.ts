@@ -15,7 +15,7 @@ export const useButtonVariantStyles = createStylesHook(({ colors, borderWidth, o
   const outline = { borderColor: colors.border, borderWidth: outlineWidth };
   return {
     primary: { ...outline, backgroundColor: colors.accent },
-    secondary: { ...outline, backgroundColor: colors.surface, borderWidth },
+    secondary: { backgroundColor: colors.surface, borderColor: colors.buttonBorder, borderWidth },
     destructive: { ...outline, backgroundColor: colors.fail },
     card: { ...outline, backgroundColor: colors.cardControl },
   };

@@ -11,6 +11,8 @@ export interface ThemeColors {
   /** Behind an icon in a row. */
   tile: string;
   border: string;
+  /** Of a secondary button, whose fill equals that of a card behind it. */
+  buttonBorder: string;
   sheet: string;
   scrim: string;
   shadow: string;
