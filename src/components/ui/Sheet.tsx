@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { BLOCK_GAP, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -31,6 +39,10 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The content's bottom padding may overflow without hiding anything.
+  const isOverflowing = viewportHeight > 0 && contentHeight - viewportHeight > SPACING.lg;
 
   // Android's Modal has no onDismiss, and closes synchronously.
   const wasOpen = useRef(false);
@@ -72,9 +84,15 @@ export function Sheet({
               <IconButton icon="close" accessibilityLabel="Close" onPress={onRequestClose} />
             </View>
           )}
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
+          {footer && isOverflowing ? <Divider /> : null}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </View>
