@@ -77,6 +77,7 @@ const FIXTURES = {
   sample: { locale: 'en-US', backupText: SAMPLE_BACKUP_TEXT },
   shortJobs: { locale: 'en-US', backupText: createSampleBackup(6, 4) },
   longJob: { locale: 'en-US', backupText: createSampleBackup(1, 12) },
+  fullJob: { locale: 'en-US', backupText: createSampleBackup(1, LIMITS.sectionsPerProject) },
   noSections: { locale: 'en-US', backupText: createSampleBackup(1, 0) },
   longText: { locale: 'en-US', backupText: transformSample(createLongTextBackup) },
   invalidRuns: { locale: 'en-US', backupText: transformSample(createInvalidRunBackup) },

@@ -72,6 +72,12 @@ export const SECTION_SCENES: Scene[] = [
       waitForText(/^Saved “/),
     ],
   },
+  {
+    name: 'section-editor-project-full',
+    path: NEW_SECTION_PATH,
+    fixture: 'fullJob',
+    steps: [waitForText('This project is full')],
+  },
   { name: 'split-run-empty', path: SPLIT_PATH },
   {
     name: 'split-run-result',
