@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useContentSize } from '@/hooks/useContentSize';
 import { useSettings } from '@/hooks/useSettings';
@@ -19,9 +19,7 @@ export function useCardContentWidth(): number {
   return useContentSize().contentWidth - 2 * (SPACING.lg + useTheme().outlineWidth);
 }
 
-export function Elevation({ layout: latestLayout }: { layout: EvaluatedLayout }) {
-  // The drawing is the slowest part of a result, so it follows the status and the figures.
-  const layout = useDeferredValue(latestLayout);
+export function Elevation({ layout }: { layout: EvaluatedLayout }) {
   const format = useSettings();
   const width = useCardContentWidth();
   const { typeScale } = useTheme();
