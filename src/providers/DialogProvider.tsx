@@ -1,6 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import { type PropsWithChildren, useState } from 'react';
-import { createStore, type StoreApi } from 'zustand';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { createRequiredContext } from './createRequiredContext';
 
@@ -31,6 +31,8 @@ interface DialogState {
   toast: { text: string } | null;
 }
 
+const TOAST_DURATION_MS = 2500;
+
 const [DialogContext, useDialogStore] =
   createRequiredContext<StoreApi<DialogState>>('DialogProvider');
 
@@ -39,5 +41,13 @@ export { useDialogStore };
 /** Holds the requests. The focused `Screen` renders them, because iOS modals cover a root overlay. */
 export function DialogProvider({ children }: PropsWithChildren) {
   const [store] = useState(() => createStore<DialogState>(() => ({ dialogs: [], toast: null })));
+  const toast = useStore(store, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeout = setTimeout(() => store.setState({ toast: null }), TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast, store]);
+
   return <DialogContext value={store}>{children}</DialogContext>;
 }

@@ -8,20 +8,14 @@ import { useDialogStore } from '@/providers/DialogProvider';
 
 import { Text } from './Text';
 
-const TOAST_DURATION_MS = 2500;
-
 /** Renders the toast of `useDialogs` at the bottom of its parent, without taking touches. */
 export function ToastHost() {
   const styles = useStyles();
-  const store = useDialogStore();
-  const toast = useStore(store, (state) => state.toast);
+  const toast = useStore(useDialogStore(), (state) => state.toast);
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timeout = setTimeout(() => store.setState({ toast: null }), TOAST_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [toast, store]);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
 
   if (!toast) return null;
   return (
