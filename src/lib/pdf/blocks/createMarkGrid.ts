@@ -13,14 +13,15 @@ const MARK_STYLE = { size: 13, isBold: true, isDisplay: true, isFigure: true };
 
 interface Grid {
   width: number;
-  columnCount: number;
+  maxColumnCount: number;
   rowHeight: number;
 }
 
 function layoutGrid(marks: MarkDescription[], firstNumber: number, grid: Grid): Fragment {
-  const { width, columnCount, rowHeight } = grid;
+  const { width, maxColumnCount, rowHeight } = grid;
+  const rowCount = Math.ceil(marks.length / maxColumnCount);
+  const columnCount = Math.ceil(marks.length / rowCount);
   const columnWidth = width / columnCount;
-  const rowCount = Math.ceil(marks.length / columnCount);
   const height = rowCount * rowHeight;
 
   let svg = renderPanel(width, height, {
@@ -58,9 +59,9 @@ function layoutGrid(marks: MarkDescription[], firstNumber: number, grid: Grid): 
 export function createMarkGrid(marks: MarkDescription[], width: number): Block[] {
   const hasDetails = marks.some(({ detail }) => detail !== null);
   const grid = hasDetails
-    ? { width, columnCount: Math.min(Math.max(marks.length, 2), 4), rowHeight: 34 }
-    : { width, columnCount: 5, rowHeight: 22 };
-  const marksPerGrid = grid.columnCount * MAX_ROW_COUNT;
+    ? { width, maxColumnCount: 4, rowHeight: 34 }
+    : { width, maxColumnCount: 5, rowHeight: 22 };
+  const marksPerGrid = grid.maxColumnCount * MAX_ROW_COUNT;
   return splitIntoChunks(marks, marksPerGrid).map((chunk, index) =>
     createBlock(layoutGrid(chunk, index * marksPerGrid + 1, grid), {
       spaceBefore: index === 0 ? 2 : 8,
