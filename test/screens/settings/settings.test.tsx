@@ -3,8 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { replaceLastBackup } from '@/lib/database/lastBackup';
 import { STORAGE_KEYS } from '@/lib/storage/keys';
 
-import { createMetricServices } from '../../support/fakeServices';
-import { createFakeServices } from '../../support/fakeServices';
+import { createMetricServices, createFakeServices } from '../../support/fakeServices';
 import { dumpTables, seedJobBook } from '../../support/jobBuilders';
 import { openStores } from '../../support/openStores';
 import { renderApp } from '../../support/renderApp';
