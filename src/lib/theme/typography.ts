@@ -62,7 +62,7 @@ export function widenMixedNumbers(text: string): string {
   return text.replace(MIXED_NUMBER_SPACE, '$1\u00A0\u00A0');
 }
 
-const SPACE_BEFORE_UNIT = /(\d"?) (?=(?:mm|m|ft|long|treads?|sections?|posts?)\b)/g;
+const SPACE_BEFORE_UNIT = /(\d"?) (?=(?:mm|m|ft|long|treads?|posts?)\b)/g;
 
 /** Widens mixed numbers, and keeps each number on one line with its unit. */
 export function typesetLengths(text: string): string {
