@@ -74,7 +74,7 @@ export const FLOWS: Record<string, (page: Page) => Promise<void>> = {
     await pressButtons(page, 'Add logo');
     const buffer = Buffer.from(LOGO_BASE64, 'base64');
     await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
-    await expectText(page, 'Replace logo');
+    await expect(page.getByRole('button', { name: 'Replace logo' })).toBeVisible();
     await fillField(page, 'Company name', 'Sample Railing Co.');
     await pressButtons(page, 'Save branding');
   },
