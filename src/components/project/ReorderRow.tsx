@@ -4,6 +4,7 @@ import {
   useReorderableDrag,
 } from 'react-native-reorderable-list';
 
+import { useContentSize } from '@/hooks/useContentSize';
 import { useSectionLayout } from '@/hooks/useSectionLayout';
 import { useSettings } from '@/hooks/useSettings';
 import type { SavedSection } from '@/lib/jobs/types';
@@ -26,6 +27,7 @@ interface ReorderRowProps {
 export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) {
   const { haptics } = useServices();
   const format = useSettings();
+  const { isCompact } = useContentSize();
   const layout = useSectionLayout(section);
   const activateDrag = useReorderableDrag();
 
@@ -40,7 +42,7 @@ export function ReorderRow({ section, index, isLast, onMove }: ReorderRowProps) 
       <Card isPadded={false} style={styles.row}>
         <DragHandle onDragStart={startDrag} />
         <View accessible style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant={isCompact ? 'detailStrong' : 'bodyStrong'} numberOfLines={2}>
             {section.label}
           </Text>
           {layout && (
