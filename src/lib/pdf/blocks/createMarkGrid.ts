@@ -13,15 +13,14 @@ const MARK_STYLE = { size: 13, isBold: true, isDisplay: true, isFigure: true };
 
 interface Grid {
   width: number;
-  maxColumnCount: number;
+  columnCount: number;
   rowHeight: number;
 }
 
 function layoutGrid(marks: MarkDescription[], firstNumber: number, grid: Grid): Fragment {
-  const { width, maxColumnCount, rowHeight } = grid;
-  const rowCount = Math.ceil(marks.length / maxColumnCount);
-  const columnCount = Math.ceil(marks.length / rowCount);
+  const { width, columnCount, rowHeight } = grid;
   const columnWidth = width / columnCount;
+  const rowCount = Math.ceil(marks.length / columnCount);
   const height = rowCount * rowHeight;
 
   let svg = renderPanel(width, height, {
@@ -55,13 +54,19 @@ function layoutGrid(marks: MarkDescription[], firstNumber: number, grid: Grid): 
   return { height, svg };
 }
 
+/** Omits the columns that `markCount` marks would leave empty. */
+function getColumnCount(markCount: number, maxColumnCount: number): number {
+  if (markCount === 0) return maxColumnCount;
+  return Math.ceil(markCount / Math.ceil(markCount / maxColumnCount));
+}
+
 /** Marks run down each column. A long list is split into grids that each fit on a page. */
 export function createMarkGrid(marks: MarkDescription[], width: number): Block[] {
   const hasDetails = marks.some(({ detail }) => detail !== null);
   const grid = hasDetails
-    ? { width, maxColumnCount: 4, rowHeight: 34 }
-    : { width, maxColumnCount: 5, rowHeight: 22 };
-  const marksPerGrid = grid.maxColumnCount * MAX_ROW_COUNT;
+    ? { width, columnCount: getColumnCount(marks.length, 4), rowHeight: 34 }
+    : { width, columnCount: getColumnCount(marks.length, 5), rowHeight: 22 };
+  const marksPerGrid = grid.columnCount * MAX_ROW_COUNT;
   return splitIntoChunks(marks, marksPerGrid).map((chunk, index) =>
     createBlock(layoutGrid(chunk, index * marksPerGrid + 1, grid), {
       spaceBefore: index === 0 ? 2 : 8,
