@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useQuickCalc } from '@/hooks/useQuickCalc';
 import { useSettings } from '@/hooks/useSettings';
@@ -20,6 +20,11 @@ export function QuickCalcContent({ onSave, onStartMarking }: QuickCalcContentPro
   const format = useSettings();
   // The marks render after the result card, so that a long list never delays a key press.
   const markedEvaluation = useDeferredValue(editor.evaluation);
+  const hasMarks = useMemo(
+    () =>
+      markedEvaluation.state === 'valid' && hasTapeMarks(markedEvaluation.layout.result, format),
+    [markedEvaluation, format],
+  );
 
   return (
     <>
@@ -32,7 +37,7 @@ export function QuickCalcContent({ onSave, onStartMarking }: QuickCalcContentPro
             onChangeReference={(markReference) => editor.applyChanges({ markReference })}
             onPressMark={onStartMarking}
           />
-          {hasTapeMarks(markedEvaluation.layout.result, format) && (
+          {hasMarks && (
             <Button label="Start marking" icon="play" onPress={() => onStartMarking(0)} />
           )}
           <Button
