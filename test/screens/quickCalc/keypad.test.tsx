@@ -35,7 +35,7 @@ test('a tap on the empty card opens the keypad on the run', async () => {
   expect(screen.getByLabelText('Run length')).toHaveDisplayValue('7');
 });
 
-test('an empty field stops asking for a tap once it is active', async () => {
+test('the prompt of an empty field is hidden while the field is active', async () => {
   const queryPrompt = () => screen.queryByText('Tap to enter', { includeHiddenElements: true });
   await renderApp();
   expect(queryPrompt()).not.toBeNull();
